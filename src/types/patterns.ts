@@ -1,0 +1,3 @@
+export interface PatternTripsParams {
+  title: string;
+}
