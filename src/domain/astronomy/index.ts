@@ -1,0 +1,1 @@
+export { computeAstro, type AstroRequest } from './computeAstro';

@@ -1,0 +1,28 @@
+import { z } from 'zod';
+import { formatInteger, normalizeName } from '../text';
+
+export const MAX_NAME_LENGTH = 60;
+export const MAX_NOTES_LENGTH = 10_000;
+
+const LATITUDE_MESSAGE = 'Latitude must be between −90 and 90.';
+const LONGITUDE_MESSAGE = 'Longitude must be between −180 and 180.';
+
+export const coordinatesSchema = z.object({
+  lat: z.number(LATITUDE_MESSAGE).min(-90, LATITUDE_MESSAGE).max(90, LATITUDE_MESSAGE),
+  lon: z.number(LONGITUDE_MESSAGE).min(-180, LONGITUDE_MESSAGE).max(180, LONGITUDE_MESSAGE),
+});
+
+/** Accepts an empty name; chain `.min(1, message)` to require one. */
+export const nameSchema = z
+  .string()
+  .overwrite(normalizeName)
+  .refine(
+    name => [...name].length <= MAX_NAME_LENGTH,
+    `Keep the name to ${MAX_NAME_LENGTH} characters or fewer.`,
+  );
+
+export const notesSchema = z
+  .string()
+  .trim()
+  .max(MAX_NOTES_LENGTH, `Keep notes to ${formatInteger(MAX_NOTES_LENGTH)} characters or fewer.`)
+  .transform(notes => notes || null);
