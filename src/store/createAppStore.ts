@@ -1,0 +1,33 @@
+import {
+  combineSlices,
+  configureStore,
+  type Store,
+  type ThunkDispatch,
+  type UnknownAction,
+} from '@reduxjs/toolkit';
+import type { ServiceContext } from '../services/serviceContext';
+import type { StartupSnapshot } from '../services/startupService';
+import { journalApi } from './journalApi';
+import { proAccessSlice } from './proAccessSlice';
+import { settingsSlice } from './settingsSlice';
+
+const rootReducer = combineSlices(journalApi, settingsSlice, proAccessSlice);
+
+export type RootState = ReturnType<typeof rootReducer>;
+export type AppDispatch = ThunkDispatch<RootState, ServiceContext, UnknownAction>;
+
+export function createAppStore({ context, settings, proAccess }: StartupSnapshot): Store<RootState> {
+  return configureStore({
+    reducer: rootReducer,
+    preloadedState: { settings, proAccess },
+    middleware: getDefaultMiddleware =>
+      // The development checks traverse the whole state on each action, which includes every map pin.
+      getDefaultMiddleware({
+        thunk: { extraArgument: context },
+        immutableCheck: false,
+        serializableCheck: false,
+      }).concat(journalApi.middleware),
+    // The default batching waits for an animation frame, which would add a frame to every local read.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+  });
+}
