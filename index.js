@@ -1,0 +1,4 @@
+import { createReleaseDependencies } from './src/adapters/createReleaseDependencies';
+import { registerPhoneApp } from './src/registerPhoneApp';
+
+registerPhoneApp(createReleaseDependencies());

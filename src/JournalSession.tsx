@@ -1,0 +1,42 @@
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState, type ReactElement } from 'react';
+import { PaperProvider } from 'react-native-paper';
+import { Provider as StoreProvider } from 'react-redux';
+import { ServicesContext } from './context/ServicesContext';
+import { useAppDispatch } from './hooks/storeHooks';
+import { useAppStateChange } from './hooks/useAppStateChange';
+import { createInitialState } from './navigation/createInitialState';
+import { RootStack } from './navigation/RootStack';
+import type { StartupSnapshot } from './services/startupService';
+import { createAppStore } from './store/createAppStore';
+import { refreshEntitlement } from './store/proAccessSlice';
+import { navigationTheme, paperTheme } from './theme/libraryThemes';
+
+/** Starts the work that the first screen does not wait for. */
+function BackgroundTasks(): null {
+  const dispatch = useAppDispatch();
+  useEffect(() => {
+    dispatch(refreshEntitlement());
+  }, [dispatch]);
+  useAppStateChange(status => {
+    if (status === 'active') dispatch(refreshEntitlement());
+  });
+  return null;
+}
+
+/** The app with an open journal. */
+export function JournalSession({ snapshot }: { snapshot: StartupSnapshot }): ReactElement {
+  const [store] = useState(() => createAppStore(snapshot));
+  return (
+    <ServicesContext value={snapshot.context}>
+      <StoreProvider store={store}>
+        <NavigationContainer theme={navigationTheme} initialState={createInitialState(snapshot.draft)}>
+          <PaperProvider theme={paperTheme}>
+            <RootStack />
+          </PaperProvider>
+        </NavigationContainer>
+        <BackgroundTasks />
+      </StoreProvider>
+    </ServicesContext>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GUTTER, palette } from '../../theme';
+
+export const FOOTER_PADDING = 12;
+
+export function FooterBar({ children }: { children: ReactNode }): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.footer, { paddingBottom: Math.max(insets.bottom, FOOTER_PADDING) }]}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  footer: {
+    gap: 8,
+    paddingHorizontal: GUTTER,
+    paddingTop: FOOTER_PADDING,
+    borderTopWidth: 1,
+    borderColor: palette.outlineVariant,
+    backgroundColor: palette.surface,
+  },
+});
