@@ -1,0 +1,3 @@
+export { registerBaseImages } from './baseImages';
+export { createBaseStyle } from './baseStyle';
+export { registerTileProtocol } from './tileProtocol';
