@@ -1,19 +1,22 @@
-import { useEffect, useImperativeHandle, useRef, type ReactElement } from 'react';
+import { useEffectEvent, useImperativeHandle, useLayoutEffect, useRef, type ReactElement } from 'react';
 import type { MapHostProps } from '../../src/types/capabilities/mapHost';
 
+/** Hosts the map page in an iframe, and gives it the `ReactNativeWebView` object that a WebView injects. */
 export function IframeMapHost({ ref, onMessage }: MapHostProps): ReactElement {
   const iframeRef = useRef<HTMLIFrameElement>(null);
+  const forwardMessage = useEffectEvent(onMessage);
   useImperativeHandle(
     ref,
     () => ({ postMessage: message => iframeRef.current?.contentWindow?.postMessage(message) }),
     [],
   );
-  useEffect(() => {
-    function forwardMessage(event: MessageEvent): void {
-      if (event.source === iframeRef.current?.contentWindow) onMessage(event.data);
-    }
-    window.addEventListener('message', forwardMessage);
-    return () => window.removeEventListener('message', forwardMessage);
-  }, [onMessage]);
-  return <iframe ref={iframeRef} title="Map" src="/map/index.html" style={{ flex: 1, border: 0 }} />;
+  useLayoutEffect(() => {
+    // An iframe keeps its initial Window for its first same-origin document, so the page's script finds this.
+    Object.assign(iframeRef.current?.contentWindow ?? {}, {
+      ReactNativeWebView: { postMessage: (message: string) => setTimeout(() => forwardMessage(message)) },
+    });
+  }, []);
+  return (
+    <iframe ref={iframeRef} title="Map" src="/map/index.html" style={{ flex: 1, minHeight: 0, border: 0 }} />
+  );
 }

@@ -1,0 +1,31 @@
+import { getBounds } from 'geolib';
+import type { Coordinates } from '../../types/entities';
+import type { CameraTarget } from './mapMessages';
+
+/** About 350 yd across a phone at mid-latitudes. */
+const STAND_ZOOM = 16;
+/** About a mile across, which includes the neighbouring spots. */
+const PROPERTY_ZOOM = 13.6;
+/** About 13 mi across, which is wide enough to include a town or a road. */
+const AREA_ZOOM = 10;
+
+export const NORTH_AMERICA_TARGET = { center: { lat: 42, lon: -96 }, zoom: 2.1 };
+
+export function createStandTarget({ lat, lon }: Coordinates): CameraTarget {
+  return { center: { lat, lon }, zoom: STAND_ZOOM };
+}
+
+export function createPropertyTarget({ lat, lon }: Coordinates): CameraTarget {
+  return { center: { lat, lon }, zoom: PROPERTY_ZOOM };
+}
+
+function createAreaTarget({ lat, lon }: Coordinates): CameraTarget {
+  return { center: { lat, lon }, zoom: AREA_ZOOM };
+}
+
+/** Frames `pins`; without any, the area around `fallbackCenter`; without that, North America. */
+export function chooseOpeningTarget(pins: Coordinates[], fallbackCenter: Coordinates | null): CameraTarget {
+  if (pins.length === 0) return fallbackCenter ? createAreaTarget(fallbackCenter) : NORTH_AMERICA_TARGET;
+  const { minLat, minLng, maxLat, maxLng } = getBounds(pins);
+  return { southWest: { lat: minLat, lon: minLng }, northEast: { lat: maxLat, lon: maxLng } };
+}
