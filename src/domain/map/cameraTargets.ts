@@ -23,9 +23,13 @@ function createAreaTarget({ lat, lon }: Coordinates): CameraTarget {
   return { center: { lat, lon }, zoom: AREA_ZOOM };
 }
 
+export function createBoundsTarget(points: Coordinates[]): CameraTarget {
+  const { minLat, minLng, maxLat, maxLng } = getBounds(points);
+  return { southWest: { lat: minLat, lon: minLng }, northEast: { lat: maxLat, lon: maxLng } };
+}
+
 /** Frames `pins`; without any, the area around `fallbackCenter`; without that, North America. */
 export function chooseOpeningTarget(pins: Coordinates[], fallbackCenter: Coordinates | null): CameraTarget {
-  if (pins.length === 0) return fallbackCenter ? createAreaTarget(fallbackCenter) : NORTH_AMERICA_TARGET;
-  const { minLat, minLng, maxLat, maxLng } = getBounds(pins);
-  return { southWest: { lat: minLat, lon: minLng }, northEast: { lat: maxLat, lon: maxLng } };
+  if (pins.length > 0) return createBoundsTarget(pins);
+  return fallbackCenter ? createAreaTarget(fallbackCenter) : NORTH_AMERICA_TARGET;
 }

@@ -1,0 +1,124 @@
+import type { Feature } from 'geojson';
+import type { Map as MapLibreMap, MapGeoJSONFeature, Point } from 'maplibre-gl';
+import type { MapPin, PinIcon, PinKind } from '../../src/domain/map/mapMessages';
+import { palette } from '../../src/theme/palette';
+import type { Coordinates } from '../../src/types/entities';
+import { createPillImage, registerImageFactories } from '../canvasImages';
+import {
+  createPointFeature,
+  getFeatureCoordinates,
+  getGeoJsonSource,
+  setSourceFeatures,
+  toPosition,
+} from '../geoJson';
+import { groupPinsAtSpots, type SpotGroup } from './groupPinsAtSpots';
+import { createClusterImage, createPinImage, createTravelArrowImage } from './pinImages';
+import { PIN_ICON_LAYER_IDS } from './pinStyle';
+
+interface PinHit {
+  /** Every pin that the pressed symbol stands for. */
+  pins: MapPin[];
+  point: Coordinates;
+  /** True for a cluster that separates at a higher zoom. */
+  isOverviewCluster: boolean;
+}
+
+interface PinOverlay {
+  showPins(pins: MapPin[], icons: Record<string, PinIcon>): void;
+  findPinHit(screenPoint: Point): Promise<PinHit | null>;
+  /** Returns the text alternative of the pins in view. */
+  describeVisiblePins(): string;
+}
+
+/** Extends a 32 px pin to a 48 px target. */
+const HIT_SLOP_PIXELS = 11;
+
+function createPinFeature(pin: MapPin, coveredCount = 0): Feature {
+  const { lat, lon, ...properties } = pin;
+  return createPointFeature(
+    pin,
+    pin.kind === 'spot' ? { ...properties, spotName: pin.label, coveredCount } : properties,
+  );
+}
+
+function describeFeature({ properties }: MapGeoJSONFeature): string {
+  return properties.cluster ? `${properties.point_count} pins` : properties.label;
+}
+
+export function createPinOverlay(map: MapLibreMap): PinOverlay {
+  let pinsById = new Map<string, MapPin>();
+  let iconsByName: Record<string, PinIcon> = {};
+  let spotGroups: SpotGroup[] = [];
+
+  registerImageFactories(map, {
+    pin: ([kind, iconName = '']) => createPinImage(kind as PinKind, iconsByName[iconName]),
+    cluster: ([countLabel = '', ...kindCounts]) => createClusterImage(countLabel, kindCounts.map(Number)),
+    countBadge: ([text = '']) => createPillImage(text, palette.onPrimary, palette.onSurface),
+    travelArrow: createTravelArrowImage,
+  });
+
+  function showPins(pins: MapPin[], icons: Record<string, PinIcon>): void {
+    const groups = groupPinsAtSpots(pins);
+    pinsById = new Map(pins.map(pin => [pin.id, pin]));
+    iconsByName = icons;
+    spotGroups = groups.spotGroups;
+    setSourceFeatures(
+      map,
+      'overviewPins',
+      pins.map(pin => createPinFeature(pin)),
+    );
+    setSourceFeatures(
+      map,
+      'recordPins',
+      groups.separatePins.map(pin => createPinFeature(pin)),
+    );
+    setSourceFeatures(
+      map,
+      'spotPins',
+      spotGroups.map(({ spot, coveredPins }) => createPinFeature(spot, coveredPins.length)),
+    );
+  }
+
+  async function listFeaturePins(feature: MapGeoJSONFeature): Promise<MapPin[]> {
+    const { source, properties } = feature;
+    if (source === 'spotPins') {
+      return spotGroups
+        .filter(({ spot }) => spot.id === properties.id)
+        .flatMap(({ spot, coveredPins }) => [spot, ...coveredPins]);
+    }
+    const leaves = properties.cluster
+      ? await getGeoJsonSource(map, source).getClusterLeaves(properties.cluster_id, properties.point_count, 0)
+      : [feature];
+    return leaves.flatMap(leaf => pinsById.get(leaf.properties?.id) ?? []);
+  }
+
+  async function findPinHit(screenPoint: Point): Promise<PinHit | null> {
+    const { x, y } = screenPoint;
+    const getDistance = (feature: Feature): number =>
+      map.project(toPosition(getFeatureCoordinates(feature))).dist(screenPoint);
+    const [feature] = map
+      .queryRenderedFeatures(
+        [
+          [x - HIT_SLOP_PIXELS, y - HIT_SLOP_PIXELS],
+          [x + HIT_SLOP_PIXELS, y + HIT_SLOP_PIXELS],
+        ],
+        { layers: PIN_ICON_LAYER_IDS },
+      )
+      .sort((first, second) => getDistance(first) - getDistance(second));
+    if (!feature) return null;
+    // The geometry of a rendered feature is rounded to its tile's grid.
+    const { lat, lon } = pinsById.get(feature.properties.id) ?? getFeatureCoordinates(feature);
+    return {
+      pins: await listFeaturePins(feature),
+      point: { lat, lon },
+      isOverviewCluster: feature.source === 'overviewPins' && Boolean(feature.properties.cluster),
+    };
+  }
+
+  function describeVisiblePins(): string {
+    const descriptions = map.queryRenderedFeatures({ layers: PIN_ICON_LAYER_IDS }).map(describeFeature);
+    return descriptions.length > 0 ? `Map showing ${descriptions.join('; ')}` : 'Map with no pins in view';
+  }
+
+  return { showPins, findPinHit, describeVisiblePins };
+}

@@ -1,0 +1,45 @@
+import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
+import type { Coordinates } from '../src/types/entities';
+import { toCoordinates } from './geoJson';
+
+interface PressListeners {
+  onPress(event: MapMouseEvent): void;
+  onLongPress(point: Coordinates): void;
+}
+
+const LONG_PRESS_DELAY_MS = 500;
+/** A gloved finger drifts further than a bare one. */
+const LONG_PRESS_TOLERANCE_PIXELS = 12;
+
+/** MapLibre has no long-press event, and iOS sends no `contextmenu`, so this times the pointer. */
+export function subscribeToPresses(map: MapLibreMap, { onPress, onLongPress }: PressListeners): void {
+  const canvas = map.getCanvas();
+  let timeoutId: number | undefined;
+  let startPoint = { x: 0, y: 0 };
+  let wasLongPress = false;
+
+  function cancelLongPress(): void {
+    window.clearTimeout(timeoutId);
+  }
+
+  canvas.addEventListener('pointerdown', ({ isPrimary, x, y }) => {
+    cancelLongPress();
+    if (!isPrimary) return;
+    wasLongPress = false;
+    startPoint = { x, y };
+    const point = toCoordinates(map.unproject([x, y]));
+    timeoutId = window.setTimeout(() => {
+      wasLongPress = true;
+      onLongPress(point);
+    }, LONG_PRESS_DELAY_MS);
+  });
+  canvas.addEventListener('pointermove', ({ x, y }) => {
+    if (Math.hypot(x - startPoint.x, y - startPoint.y) > LONG_PRESS_TOLERANCE_PIXELS) cancelLongPress();
+  });
+  canvas.addEventListener('pointerup', cancelLongPress);
+  canvas.addEventListener('pointercancel', cancelLongPress);
+  canvas.addEventListener('contextmenu', event => event.preventDefault());
+  map.on('click', event => {
+    if (!wasLongPress) onPress(event);
+  });
+}
