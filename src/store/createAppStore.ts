@@ -10,8 +10,10 @@ import type { StartupSnapshot } from '../services/startupService';
 import { journalApi } from './journalApi';
 import { proAccessSlice } from './proAccessSlice';
 import { settingsSlice } from './settingsSlice';
+import { weatherApi } from './weatherApi';
+import { weatherPullSlice } from './weatherPullSlice';
 
-const rootReducer = combineSlices(journalApi, settingsSlice, proAccessSlice);
+const rootReducer = combineSlices(journalApi, weatherApi, weatherPullSlice, settingsSlice, proAccessSlice);
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, ServiceContext, UnknownAction>;
@@ -26,7 +28,7 @@ export function createAppStore({ context, settings, proAccess }: StartupSnapshot
         thunk: { extraArgument: context },
         immutableCheck: false,
         serializableCheck: false,
-      }).concat(journalApi.middleware),
+      }).concat(journalApi.middleware, weatherApi.middleware),
     // The default batching waits for an animation frame, which would add a frame to every local read.
     enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
   });

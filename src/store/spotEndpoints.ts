@@ -1,12 +1,27 @@
-import { listSpots } from '../db/spotRepository';
+import { deleteSpot, findSpot, listSpots } from '../db/spotRepository';
+import { saveSpot } from '../services/spotService';
+import type { Spot } from '../types/entities';
 import type { SpotWithTripCount } from '../types/readModels';
-import { journalApi } from './journalApi';
+import { JOURNAL_TAGS, journalApi } from './journalApi';
 
-export const { useListSpotsQuery } = journalApi.injectEndpoints({
-  endpoints: build => ({
-    listSpots: build.query<SpotWithTripCount[], void>({
-      query: () => context => listSpots(context.database),
-      providesTags: ['Spot', 'Trip'],
+export const { useListSpotsQuery, useFindSpotQuery, useSaveSpotMutation, useDeleteSpotMutation } =
+  journalApi.injectEndpoints({
+    endpoints: build => ({
+      listSpots: build.query<SpotWithTripCount[], void>({
+        query: () => context => listSpots(context.database),
+        providesTags: ['Spot', 'Trip'],
+      }),
+      findSpot: build.query<SpotWithTripCount | null, string>({
+        query: spotId => context => findSpot(context.database, spotId),
+        providesTags: ['Spot', 'Trip'],
+      }),
+      saveSpot: build.mutation<null, Spot>({
+        query: spot => context => saveSpot(context, spot),
+        invalidatesTags: JOURNAL_TAGS,
+      }),
+      deleteSpot: build.mutation<null, string>({
+        query: spotId => context => deleteSpot(context.database, spotId),
+        invalidatesTags: JOURNAL_TAGS,
+      }),
     }),
-  }),
-});
+  });

@@ -36,20 +36,6 @@ export const artworkPalette = {
   daylight: '#4D6668',
 } as const;
 
-export const mapPalette = {
-  land: '#2B3422',
-  standGround: '#232A1C',
-  ocean: '#12232B',
-  water: '#1B3C4B',
-  shoreline: '#3E7187',
-  waterLabel: '#8DB9CC',
-  urban: '#4A4A33',
-  county: '#56603F',
-  border: '#A9A27E',
-  road: '#8E8A66',
-  highway: '#C79A47',
-} as const;
-
 /** Returns `hexColor` (#RRGGBB) with an alpha channel; `opacity` is in [0, 1]. */
 export function applyOpacity(hexColor: string, opacity: number): string {
   return (

@@ -101,3 +101,5 @@ export const SUCCESS_RULES = ['harvestOrSighting', 'harvestOnly'] as const;
 export type SuccessRule = (typeof SUCCESS_RULES)[number];
 
 export type ProFeature = 'trips' | 'photos' | 'weather' | 'solunar' | 'patterns' | 'voice';
+
+export type FieldRecordType = Exclude<PhotoOwnerType, 'trip'>;

@@ -1,5 +1,6 @@
 // Shapes that queries assemble for screens.
 import type {
+  Astro,
   Coordinates,
   Harvest,
   IsoInstant,
@@ -49,12 +50,52 @@ export interface SeasonTotals {
   harvestCount: number;
 }
 
-export interface TripDetail {
+export interface TripRecords {
   trip: Trip;
   weather: Weather | null;
-  weatherPoints: WeatherPoint[];
   sightings: Sighting[];
   harvests: Harvest[];
   signs: Sign[];
+  /** The photos of the trip and of its records. */
   photos: Photo[];
+}
+
+export interface TripDetail extends TripRecords {
+  weatherPoints: WeatherPoint[];
+  astro: Astro;
+}
+
+export type SpotSetup = Pick<Trip, 'spotId' | 'terrain' | 'standType'>;
+
+export interface TripEditorData {
+  /** Null for a new trip. */
+  storedRecords: TripRecords | null;
+  templateTrip: Trip | null;
+  requestedSpot: Spot | null;
+  spots: SpotWithTripCount[];
+  spotSetups: SpotSetup[];
+  /** Newest first. */
+  latestTrips: Trip[];
+  /** Most recently hunted first. */
+  huntedSpecies: string[];
+  deviceTimeZone: string;
+}
+
+export interface AnimalRecordDetail<Entity> {
+  record: Entity;
+  trip: Trip;
+  photos: Photo[];
+}
+
+export interface SignDetail {
+  record: Sign;
+  trip: Trip | null;
+  spot: Spot | null;
+  photos: Photo[];
+}
+
+export interface SignListItem {
+  sign: Sign;
+  /** The name of the sign's spot, else of its trip's location. */
+  locationName: string | null;
 }

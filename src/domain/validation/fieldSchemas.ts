@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import type { Coordinates, PhotoFile } from '../../types/entities';
+import { getSpeciesProfile } from '../species';
 import { formatInteger, normalizeName } from '../text';
 
 export const MAX_NAME_LENGTH = 60;
@@ -26,3 +28,22 @@ export const notesSchema = z
   .trim()
   .max(MAX_NOTES_LENGTH, `Keep notes to ${formatInteger(MAX_NOTES_LENGTH)} characters or fewer.`)
   .transform(notes => notes || null);
+
+export const speciesSchema = nameSchema
+  .min(1, 'Choose a species.')
+  .overwrite(name => getSpeciesProfile(name).name);
+
+export const photosSchema = z.array(z.custom<PhotoFile>());
+
+/** A required point. Its errors are reported on the point itself, which is one field on screen. */
+export function createPointSchema<Point extends Coordinates = Coordinates>(
+  missingMessage: string,
+): z.ZodType<Point, Point | null> {
+  return z
+    .custom<Point | null>()
+    .superRefine((point, context) => {
+      const message = point && coordinatesSchema.safeParse(point).error?.issues[0]?.message;
+      if (message) context.addIssue({ code: 'custom', message });
+    })
+    .refine(point => point !== null, missingMessage);
+}

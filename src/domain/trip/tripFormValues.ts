@@ -1,0 +1,124 @@
+import type { IsoInstant, Trip } from '../../types/entities';
+import type { TripEditorData, TripRecords } from '../../types/readModels';
+import { HOUR_MS } from '../time/durations';
+import { findTimeZone } from '../time/timeZones';
+import { getElapsedMs, toInstant, toZonedClockTime, toZonedDate } from '../time/zonedTime';
+import type { TripFormValues } from '../validation/tripFormSchema';
+import { toWeatherFields } from '../weather/manualWeather';
+import { computeTimePreset } from './timePresets';
+import {
+  copyTripLocation,
+  createSpotLocation,
+  selectDefaultLocation,
+  type TripLocation,
+} from './tripLocation';
+import type { TripSpan } from './tripTimes';
+
+function createStoredTripValues({ trip, weather, photos }: TripRecords): TripFormValues {
+  const { spotId, lat, lon, createdAt, updatedAt, ...fields } = trip;
+  return {
+    ...fields,
+    timeMode: 'instant',
+    location: copyTripLocation(trip),
+    locationName: trip.locationName ?? '',
+    savesAsSpot: false,
+    inheritsSetup: false,
+    weather: toWeatherFields(weather),
+    initialWeather: toWeatherFields(weather),
+    notes: trip.notes ?? '',
+    photos: photos.filter(photo => photo.ownerId === trip.id),
+  };
+}
+
+function selectInitialLocation({
+  templateTrip,
+  requestedSpot,
+  spots,
+  latestTrips,
+}: TripEditorData): TripLocation | null {
+  if (templateTrip) return copyTripLocation(templateTrip);
+  return requestedSpot
+    ? createSpotLocation(requestedSpot)
+    : selectDefaultLocation(null, spots, latestTrips[0]);
+}
+
+/** Observations (wind, visibility, weather and tactics) are never carried over from another trip. */
+export function createTripFormValues(
+  data: TripEditorData,
+  newTripId: string,
+  now: IsoInstant,
+): TripFormValues {
+  if (data.storedRecords) return createStoredTripValues(data.storedRecords);
+  const { templateTrip } = data;
+  const sourceTrip: Trip | undefined = templateTrip ?? data.latestTrips[0];
+  const values: TripFormValues = {
+    id: newTripId,
+    timeMode: 'now',
+    startAt: now,
+    endAt: null,
+    timeZone: data.deviceTimeZone,
+    location: null,
+    locationName: '',
+    savesAsSpot: false,
+    targetSpecies: sourceTrip?.targetSpecies ?? '',
+    method: sourceTrip?.method ?? null,
+    terrain: templateTrip?.terrain ?? null,
+    standType: templateTrip?.standType ?? null,
+    inheritsSetup: templateTrip === null,
+    visibility: null,
+    windDir: null,
+    weather: toWeatherFields(null),
+    initialWeather: toWeatherFields(null),
+    scents: [],
+    calls: [],
+    rattling: null,
+    decoys: [],
+    notes: '',
+    photos: [],
+  };
+  return { ...values, ...computeLocationChanges(values, selectInitialLocation(data), data, now) };
+}
+
+export function isStartingNow(
+  { timeMode, startAt }: Pick<TripFormValues, 'timeMode' | 'startAt'>,
+  now: IsoInstant,
+): boolean {
+  return timeMode === 'now' || (timeMode === 'wallClock' && Math.abs(getElapsedMs(startAt, now)) <= HOUR_MS);
+}
+
+function computeSpanAtLocation(
+  values: TripFormValues,
+  location: TripLocation | null,
+  timeZone: string,
+  now: IsoInstant,
+): TripSpan {
+  const { timeMode, startAt, endAt } = values;
+  if (timeMode === 'morning' || timeMode === 'evening') {
+    const preset = computeTimePreset(timeMode, now, location, timeZone);
+    return { startAt: preset.startAt, endAt: preset.endAt, timeZone };
+  }
+  if (timeMode !== 'wallClock' || timeZone === values.timeZone) return { startAt, endAt, timeZone };
+  const keepWallClock = (instant: IsoInstant): IsoInstant =>
+    toInstant(toZonedDate(instant, values.timeZone), toZonedClockTime(instant, values.timeZone), timeZone);
+  return { startAt: keepWallClock(startAt), endAt: endAt && keepWallClock(endAt), timeZone };
+}
+
+/** Returns `location` with the values that depend on it: its name, the trip's times and zone, and the inherited setup. */
+export function computeLocationChanges(
+  values: TripFormValues,
+  location: TripLocation | null,
+  { spotSetups, deviceTimeZone }: TripEditorData,
+  now: IsoInstant,
+): Partial<TripFormValues> {
+  const timeZone = location ? findTimeZone(location, deviceTimeZone) : deviceTimeZone;
+  const setup = spotSetups.find(({ spotId }) => spotId === location?.spotId);
+  // A name that the hunter typed survives a corrected pin.
+  const keepsTypedName =
+    !location?.locationName && values.locationName !== (values.location?.locationName ?? '');
+  return {
+    location,
+    ...computeSpanAtLocation(values, location, timeZone, now),
+    ...(!keepsTypedName && { locationName: location?.locationName ?? '', savesAsSpot: false }),
+    ...(values.inheritsSetup && { terrain: setup?.terrain ?? null, standType: setup?.standType ?? null }),
+  };
+}
