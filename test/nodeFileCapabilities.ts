@@ -1,15 +1,20 @@
 import { existsSync, mkdirSync, mkdtempSync } from 'node:fs';
 import fs from 'node:fs/promises';
 import { tmpdir } from 'node:os';
-import { join } from 'node:path';
+import { basename, dirname, join } from 'node:path';
+import { createFflateZipArchiver } from '../dev/standIns/fflateZipArchiver';
 
 function assertAbsent(path) {
   if (existsSync(path)) throw new Error(`EEXIST: targetPath ${path} already exists`);
 }
 
+export function createScratchDirectory() {
+  return mkdtempSync(join(process.env.TEST_TEMPORARY_DIRECTORY ?? tmpdir(), 'tinemark-'));
+}
+
 /** A FileStore on real files in a new temporary directory. */
 function createNodeFileStore() {
-  const rootDirectory = mkdtempSync(join(process.env.TEST_TEMPORARY_DIRECTORY ?? tmpdir(), 'tinemark-'));
+  const rootDirectory = createScratchDirectory();
   const [documentsDirectory, cacheDirectory] = ['documents', 'cache'].map(name => join(rootDirectory, name));
   mkdirSync(documentsDirectory);
   mkdirSync(cacheDirectory);
@@ -48,10 +53,39 @@ function createNodeFileStore() {
   };
 }
 
+async function writeBytes(path, bytes) {
+  await fs.mkdir(dirname(path), { recursive: true });
+  await fs.writeFile(path, bytes);
+}
+
+/** Picks the file at `pickedPath`, and records where it saved one in `savedPath`. `isCancelled` cancels both. */
+function createNodeDocumentPicker() {
+  const documentPicker = {
+    pickedPath: null,
+    savedPath: null,
+    isCancelled: false,
+    async pickArchive(targetPath) {
+      if (documentPicker.isCancelled) return 'cancelled';
+      assertAbsent(targetPath);
+      await fs.copyFile(documentPicker.pickedPath, targetPath);
+      return 'picked';
+    },
+    async saveArchive(archivePath) {
+      if (documentPicker.isCancelled) return 'cancelled';
+      documentPicker.savedPath = join(createScratchDirectory(), basename(archivePath));
+      await fs.copyFile(archivePath, documentPicker.savedPath);
+      return 'saved';
+    },
+  };
+  return documentPicker;
+}
+
 export function createNodeFileCapabilities() {
   const sharedPaths = [];
   return {
     fileStore: createNodeFileStore(),
+    zipArchiver: createFflateZipArchiver({ readBytes: fs.readFile, writeBytes }),
+    documentPicker: createNodeDocumentPicker(),
     fileSharer: {
       sharedPaths,
       shareFiles: async paths => {

@@ -1,4 +1,5 @@
 import type { Insertable } from 'kysely';
+import { splitIntoBatches } from '../domain/splitIntoBatches';
 import type { EntityTable, JournalRecords, Sighting } from '../types/entities';
 import { toSightingRow, toSignRow, toTripRow, toWeatherRow } from './rowMapping';
 import type { JournalDatabase, JournalTables, SightingTable } from './tables';
@@ -6,18 +7,13 @@ import type { JournalDatabase, JournalTables, SightingTable } from './tables';
 // Keeps a statement on the widest table below SQLite's limit of 32,766 parameters.
 const BATCH_SIZE = 500;
 
-function splitIntoBatches<Item>(items: readonly Item[]): Item[][] {
-  return Array.from({ length: Math.ceil(items.length / BATCH_SIZE) }, (_, index) =>
-    items.slice(index * BATCH_SIZE, (index + 1) * BATCH_SIZE),
-  );
-}
-
 async function insertRows<Table extends EntityTable>(
   database: JournalDatabase,
   table: Table,
   rows: Insertable<JournalTables[Table]>[] = [],
 ): Promise<void> {
-  for (const batch of splitIntoBatches(rows)) await database.insertInto(table).values(batch).execute();
+  for (const batch of splitIntoBatches(rows, BATCH_SIZE))
+    await database.insertInto(table).values(batch).execute();
 }
 
 async function toSightingRows(database: JournalDatabase, sightings: Sighting[]): Promise<SightingTable[]> {
@@ -44,7 +40,7 @@ export async function insertJournalRecords(
   await insertRows(database, 'trip', records.trip?.map(toTripRow));
   await insertRows(database, 'weather', records.weather?.map(toWeatherRow));
   await insertRows(database, 'weatherPoint', records.weatherPoint);
-  for (const batch of splitIntoBatches(records.sighting ?? [])) {
+  for (const batch of splitIntoBatches(records.sighting ?? [], BATCH_SIZE)) {
     await insertRows(database, 'sighting', await toSightingRows(database, batch));
   }
   await insertRows(database, 'harvest', records.harvest);

@@ -7,8 +7,7 @@ export const userSettingsSchema = z.object({
   successRule: z.enum(SUCCESS_RULES).catch('harvestOrSighting'),
   lastExportAt: z.iso.datetime().nullable().catch(null),
   lastBackupAt: z.iso.datetime().nullable().catch(null),
-  /** The trip count at the last backup or dismissal of the backup reminder. */
-  backupReminderTripCount: z.int().nullable().catch(null),
+  backupReminderDismissedAt: z.iso.datetime().nullable().catch(null),
   allowsOnlineSpeech: z.boolean().catch(false),
 });
 

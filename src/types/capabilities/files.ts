@@ -1,3 +1,5 @@
+import type { ProgressListener } from '../journalTransfer';
+
 export interface FileEntry {
   name: string;
   path: string;
@@ -32,7 +34,34 @@ export interface FileSharer {
   shareFiles(paths: string[]): Promise<void>;
 }
 
+export interface ArchiveEntry {
+  /** As stored in the archive, and therefore untrusted. */
+  path: string;
+  /** The uncompressed size that the archive declares. */
+  sizeBytes: number;
+  isEncrypted: boolean;
+}
+
+/** Works on paths only, so no file's content passes through JavaScript. Reading a damaged archive rejects. */
+export interface ZipArchiver {
+  /** Stores each file at the archive's root, under its file name. `archivePath` must not exist. */
+  createArchive(filePaths: string[], archivePath: string, onProgress: ProgressListener): Promise<void>;
+  listEntries(archivePath: string): Promise<ArchiveEntry[]>;
+  extractEntry(archivePath: string, entryPath: string, outputDirectory: string): Promise<void>;
+  extractArchive(archivePath: string, outputDirectory: string, onProgress: ProgressListener): Promise<void>;
+}
+
+/** The system's dialogs for files outside the app. */
+export interface DocumentPicker {
+  /** Copies the zip file that the hunter picks to `targetPath`, which must not exist. */
+  pickArchive(targetPath: string): Promise<'picked' | 'cancelled'>;
+  /** Copies the zip file to a location that the hunter picks. `saved` means that the copy was written. */
+  saveArchive(archivePath: string): Promise<'saved' | 'cancelled'>;
+}
+
 export interface FileCapabilities {
   fileStore: FileStore;
   fileSharer: FileSharer;
+  zipArchiver: ZipArchiver;
+  documentPicker: DocumentPicker;
 }
