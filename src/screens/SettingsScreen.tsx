@@ -1,14 +1,49 @@
 import type { ReactElement } from 'react';
+import { IconDisc } from '../components/common/IconDisc';
+import { LabelledSection } from '../components/common/LabelledSection';
+import { ListRow } from '../components/common/ListRow';
+import { QueryContent } from '../components/common/QueryContent';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { StackScreenLayout } from '../components/common/StackScreenLayout';
+import { BackupCard } from '../components/settings/BackupCard';
+import { DeleteAllButton } from '../components/settings/DeleteAllButton';
+import { ExportRow } from '../components/settings/ExportRow';
 import { PreferencesSection } from '../components/settings/PreferencesSection';
+import { RestoreRow } from '../components/settings/RestoreRow';
+import { RowGroup } from '../components/settings/RowGroup';
+import { APP_VERSION } from '../data/appVersion';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { useCountRecordsQuery } from '../store/journalDataEndpoints';
 
-export function SettingsScreen(): ReactElement {
+export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): ReactElement {
+  const recordCountsQuery = useCountRecordsQuery();
   return (
     <StackScreenLayout title="Settings">
-      <ScrollContent>
-        <PreferencesSection />
-      </ScrollContent>
+      <QueryContent query={recordCountsQuery}>
+        {recordCounts => (
+          <ScrollContent>
+            <PreferencesSection />
+            <LabelledSection label="Your data">
+              <BackupCard recordCounts={recordCounts} />
+              <RowGroup>
+                <RestoreRow />
+                <ExportRow />
+              </RowGroup>
+            </LabelledSection>
+            <LabelledSection label="Tinemark">
+              <RowGroup>
+                <ListRow
+                  title="About"
+                  subtitle={`Version ${APP_VERSION} · Privacy and credits`}
+                  leading={<IconDisc icon="information-outline" color="sign" />}
+                  onPress={() => navigation.navigate('About')}
+                />
+              </RowGroup>
+            </LabelledSection>
+            <DeleteAllButton recordCounts={recordCounts} />
+          </ScrollContent>
+        )}
+      </QueryContent>
     </StackScreenLayout>
   );
 }
