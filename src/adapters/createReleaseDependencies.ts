@@ -7,7 +7,7 @@ import { ExpoSpeechRecognitionModule } from 'expo-speech-recognition';
 import { Linking, Platform } from 'react-native';
 import Geolocation from 'react-native-geolocation-service';
 import * as ImagePicker from 'react-native-image-picker';
-import { open } from 'react-native-nitro-sqlite';
+import { NitroSQLite } from 'react-native-nitro-sqlite';
 import Permissions from 'react-native-permissions';
 import { WebView } from 'react-native-webview';
 import appConfig from '../../app.json';
@@ -28,7 +28,7 @@ export function createReleaseDependencies(): AppDependencies {
   const { weatherBaseUrl } = appConfig;
   return {
     ...createNativeFileCapabilities(),
-    sqlDriver: createNitroSqlDriver(open),
+    sqlDriver: createNitroSqlDriver(NitroSQLite),
     keyValueStore: AsyncStorage,
     clock: { getNow: () => new Date(), getTimeZone: () => Intl.DateTimeFormat().resolvedOptions().timeZone },
     positionProvider: createNativePositionProvider(Geolocation, Permissions, Platform.OS),
@@ -38,7 +38,10 @@ export function createReleaseDependencies(): AppDependencies {
       { picker: ImagePicker, resizer: ImageResizer, permissions: Permissions },
       Platform.OS,
     ),
-    speechRecognizer: createNativeSpeechRecognizer(ExpoSpeechRecognitionModule),
+    speechRecognizer: createNativeSpeechRecognizer(ExpoSpeechRecognitionModule, {
+      platform: Platform.OS,
+      getLocale: () => Intl.DateTimeFormat().resolvedOptions().locale,
+    }),
     weatherSource: weatherBaseUrl ? createHttpWeatherSource({ baseUrl: weatherBaseUrl }) : null,
     billing: createUnconfiguredBilling(),
     DateTimePicker: isIos

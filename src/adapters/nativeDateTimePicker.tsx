@@ -1,6 +1,6 @@
 import type SystemPicker from '@react-native-community/datetimepicker';
-import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import type { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
+import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { ActionButton } from '../components/common/ActionButton';
 import { ModalSheet } from '../components/common/ModalSheet';
 import { palette } from '../theme';
@@ -56,6 +56,8 @@ export function createAndroidDateTimePicker(
         timeZoneName: PICKER_TIME_ZONE,
         onValueChange: (_, date) => props.onConfirm(toWallClockValue(props, date)),
         onDismiss: props.onCancel,
+        // Without onError the library discards the failure, and this view would stay mounted.
+        onError: props.onCancel,
       }),
     );
     useEffect(() => {

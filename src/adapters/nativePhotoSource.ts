@@ -20,7 +20,7 @@ function toPickResult({
   if (errorCode) return { status: errorCode === 'permission' ? 'denied' : 'unavailable' };
   return {
     status: 'picked',
-    paths: assets.flatMap(({ uri }) => (uri ? [decodeURI(uri.replace('file://', ''))] : [])),
+    paths: assets.flatMap(({ uri }) => (uri ? [decodeURIComponent(uri.replace('file://', ''))] : [])),
   };
 }
 
@@ -47,7 +47,7 @@ export function createNativePhotoSource(
       const [rotationDeg, outputPath, keepsMetadata] = [0, null, false];
       // Without the file:// scheme, Android skips the EXIF rotation.
       const { path, width, height } = await resizer.createResizedImage(
-        `file://${encodeURI(sourcePath)}`,
+        `file://${sourcePath.split('/').map(encodeURIComponent).join('/')}`,
         maxSidePx,
         maxSidePx,
         'JPEG',

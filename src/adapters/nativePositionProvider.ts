@@ -4,8 +4,15 @@ import type { PositionFailure, PositionProvider } from '../types/capabilities/de
 
 type PermissionLibrary = Pick<typeof Permissions, 'PERMISSIONS' | 'checkMultiple' | 'requestMultiple'>;
 
-// The other codes are 2 (no position), 3 (timeout) and 4 (no Play services).
-const FAILURE_BY_ERROR_CODE: Record<number, PositionFailure> = { 1: 'denied', 5: 'disabled' };
+const ERROR_CODES = { permissionDenied: 1, positionUnavailable: 2, settingsNotSatisfied: 5 };
+
+function toPositionFailure(errorCode: number, platform: string): PositionFailure {
+  if (errorCode === ERROR_CODES.permissionDenied) return 'denied';
+  if (errorCode === ERROR_CODES.settingsNotSatisfied) return 'disabled';
+  // Android reports positionUnavailable when location is switched off; iOS reports it when there is no signal.
+  if (errorCode === ERROR_CODES.positionUnavailable && platform === 'android') return 'disabled';
+  return 'unavailable';
+}
 
 export function createNativePositionProvider(
   geolocation: Pick<typeof Geolocation, 'getCurrentPosition'>,
@@ -40,9 +47,10 @@ export function createNativePositionProvider(
                 timestampMs: timestamp,
               },
             }),
-          error => resolve({ status: FAILURE_BY_ERROR_CODE[error.code] ?? 'unavailable' }),
+          error => resolve({ status: toPositionFailure(error.code, platform) }),
           {
-            accuracy: { android: 'high', ios: 'best' },
+            // iOS withholds a single fix while it tries to reach the accuracy, which takes seconds for 'best'.
+            accuracy: { android: 'high', ios: 'nearestTenMeters' },
             timeout: timeoutMs,
             maximumAge: maximumAgeMs,
             showLocationDialog: canPrompt,

@@ -8,7 +8,13 @@ import type {
 
 type SpeechModule = typeof ExpoSpeechRecognitionModule;
 
-const PREFERRED_LOCALE = 'en-US';
+interface SpeechDevice {
+  platform: string;
+  /** Returns the device's BCP 47 locale. */
+  getLocale(): string;
+}
+
+const DEFAULT_LOCALE = 'en-US';
 
 const FAILURE_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, SpeechFailure>> = {
   'not-allowed': 'denied',
@@ -17,25 +23,32 @@ const FAILURE_BY_ERROR_CODE: Partial<Record<ExpoSpeechRecognitionErrorCode, Spee
   aborted: 'noSpeech',
 };
 
-/** Android reports no installed locale before API 33, where it cannot enforce on-device recognition. */
-async function findOnDeviceLocale(speech: SpeechModule): Promise<string | undefined> {
+/** Returns a locale for which recognition is certain to stay on the device. */
+async function findOnDeviceLocale(speech: SpeechModule, device: SpeechDevice): Promise<string | undefined> {
   if (!speech.supportsOnDeviceRecognition()) return undefined;
-  const { installedLocales } = await speech.getSupportedLocales({});
-  return installedLocales.includes(PREFERRED_LOCALE)
-    ? PREFERRED_LOCALE
-    : installedLocales.find(locale => locale.startsWith('en'));
+  // Android lists no locale before API 33, and rejects when its recognition service cannot list them.
+  const installedLocales = await speech.getSupportedLocales({}).then(
+    support => support.installedLocales,
+    (): string[] => [],
+  );
+  const deviceLocale = device.getLocale();
+  // iOS lists every locale as installed, and its support check covers only the device's locale.
+  const candidateLocales =
+    device.platform === 'ios'
+      ? [deviceLocale]
+      : [deviceLocale, DEFAULT_LOCALE, ...installedLocales.filter(locale => locale.startsWith('en-'))];
+  return candidateLocales.find(locale => installedLocales.includes(locale));
 }
 
 function runRecognition(
   speech: SpeechModule,
-  onDeviceLocale: string | undefined,
+  options: { lang: string; requiresOnDeviceRecognition: boolean },
   { stopSignal, onPartialTranscript }: SpeechRequest,
 ): Promise<SpeechResult> {
   return new Promise(resolve => {
     // In continuous mode a partial result replaces the current segment, and a final result closes it.
     let closedSegments = '';
     let transcript = '';
-    let failure: SpeechFailure = 'noSpeech';
     const stopRecognition = (): void => speech.stop();
     const subscriptions = [
       speech.addListener('result', ({ results, isFinal }) => {
@@ -44,19 +57,23 @@ function runRecognition(
         if (isFinal) closedSegments = transcript;
         onPartialTranscript(transcript);
       }),
-      speech.addListener('error', ({ error }) => {
-        failure = FAILURE_BY_ERROR_CODE[error] ?? 'unavailable';
-      }),
-      speech.addListener('end', () => {
-        subscriptions.forEach(subscription => subscription.remove());
-        stopSignal.removeEventListener('abort', stopRecognition);
-        resolve(transcript ? { status: 'transcribed', transcript } : { status: failure });
-      }),
+      // When iOS cannot create the recognizer, no end event follows the error event.
+      speech.addListener('error', ({ error }) =>
+        settleRequest(FAILURE_BY_ERROR_CODE[error] ?? 'unavailable'),
+      ),
+      speech.addListener('end', () => settleRequest('noSpeech')),
     ];
+
+    /** `failure` applies only while `transcript` is empty. */
+    function settleRequest(failure: SpeechFailure): void {
+      subscriptions.forEach(subscription => subscription.remove());
+      stopSignal.removeEventListener('abort', stopRecognition);
+      resolve(transcript ? { status: 'transcribed', transcript } : { status: failure });
+    }
+
     stopSignal.addEventListener('abort', stopRecognition);
     speech.start({
-      lang: onDeviceLocale ?? PREFERRED_LOCALE,
-      requiresOnDeviceRecognition: onDeviceLocale !== undefined,
+      ...options,
       interimResults: true,
       addsPunctuation: true,
       // Android beeps at the start and the end unless continuous is set.
@@ -65,15 +82,18 @@ function runRecognition(
   });
 }
 
-export function createNativeSpeechRecognizer(speech: SpeechModule): SpeechRecognizer {
+export function createNativeSpeechRecognizer(speech: SpeechModule, device: SpeechDevice): SpeechRecognizer {
   return {
     async recognizeSpeech(request) {
-      const onDeviceLocale = await findOnDeviceLocale(speech);
+      const onDeviceLocale = await findOnDeviceLocale(speech, device);
       if (!onDeviceLocale && !speech.isRecognitionAvailable()) return { status: 'unavailable' };
       if (!onDeviceLocale && !request.allowsOnline) return { status: 'needsOnlineConsent' };
       if (!(await speech.requestPermissionsAsync()).granted) return { status: 'denied' };
       if (request.stopSignal.aborted) return { status: 'noSpeech' };
-      return runRecognition(speech, onDeviceLocale, request);
+      // iOS applies requiresOnDeviceRecognition where `lang` supports it, and ignores it elsewhere.
+      const requiresOnDeviceRecognition = onDeviceLocale !== undefined || device.platform === 'ios';
+      const lang = onDeviceLocale ?? DEFAULT_LOCALE;
+      return runRecognition(speech, { lang, requiresOnDeviceRecognition }, request);
     },
   };
 }
