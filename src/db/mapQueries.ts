@@ -79,7 +79,7 @@ export async function findTripMapRecord(
   const record = await database
     .selectFrom('trip')
     .leftJoin('weather', join => join.onRef('weather.tripId', '=', 'trip.id').on('isOutdated', '=', 0))
-    .select(['trip.id as id', 'lat', 'lon', 'startAt as time', 'endAt', 'timeZone', 'windSpeedKph'])
+    .select(['lat', 'lon', 'startAt', 'endAt', 'timeZone', 'windSpeedKph'])
     .select(sql<WindDirection | null>`coalesce(windDir, trip.measuredWindDir)`.as('windDir'))
     .where('trip.id', '=', tripId ?? sql<string>`(select id from trip order by startAt desc limit 1)`)
     .executeTakeFirst();

@@ -1,5 +1,5 @@
 // The columns that the map reads. A sighting or harvest without its own pin has its trip's coordinates.
-import type { Coordinates, Harvest, IsoInstant, Sighting, Sign } from './entities';
+import type { Coordinates, Harvest, IsoInstant, Sighting, Sign, Trip } from './entities';
 import type { WindDirection } from './enums';
 import type { SpotWithTripCount } from './readModels';
 
@@ -21,8 +21,7 @@ export interface MapRecords {
   harvests: HarvestMapRecord[];
 }
 
-export interface TripMapRecord extends DatedMapRecord {
-  endAt: IsoInstant | null;
+export interface TripMapRecord extends Pick<Trip, 'lat' | 'lon' | 'startAt' | 'endAt' | 'timeZone'> {
   windDir: WindDirection | null;
   windSpeedKph: number | null;
 }
