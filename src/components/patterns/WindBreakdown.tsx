@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Finding } from '../../domain/patterns/findings';
+import { formatSuccessPct } from '../../domain/patterns/successRates';
+import { capitalizeFirst } from '../../domain/text';
+import type { RateChartProps } from '../charts/groupAppearance';
+import { RateBar } from '../charts/RateBar';
+import { WindRoseChart } from '../charts/WindRoseChart';
+import { AppText } from '../common/AppText';
+import { HorizontalStack, VerticalStack } from '../common/Stacks';
+
+interface Props extends RateChartProps {
+  finding: Finding;
+}
+
+/** Calm has no bearing, so it is a bar below the rose. */
+export function WindBreakdown({ groups, bestGroup, finding, onSelectGroup }: Props): ReactElement {
+  const calmGroup = groups.find(group => group.key === 'calm');
+  return (
+    <>
+      <HorizontalStack wraps style={styles.row}>
+        <WindRoseChart
+          groups={groups.filter(group => group !== calmGroup)}
+          bestGroup={bestGroup}
+          onSelectGroup={onSelectGroup}
+        />
+        <VerticalStack accessible style={styles.finding}>
+          {bestGroup && (
+            <AppText variant="hero" color="primary">
+              {formatSuccessPct(bestGroup)}
+            </AppText>
+          )}
+          <AppText variant="bodyStrong">{finding.headline}</AppText>
+          <AppText variant="caption" color="caption">
+            {capitalizeFirst(finding.evidence)}
+          </AppText>
+        </VerticalStack>
+      </HorizontalStack>
+      {calmGroup && calmGroup.tripCount > 0 && (
+        <RateBar
+          group={calmGroup}
+          isBest={calmGroup === bestGroup}
+          onPress={() => onSelectGroup(calmGroup)}
+        />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { justifyContent: 'center' },
+  finding: { flexGrow: 1, flexBasis: 84 },
+});

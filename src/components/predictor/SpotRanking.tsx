@@ -1,0 +1,99 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { RankedSpot } from '../../domain/patterns/predictor';
+import { describeOutcomes, hasSufficientSample } from '../../domain/patterns/successRates';
+import { useStartTrip } from '../../hooks/useStartTrip';
+import { applyOpacity, MIN_TARGET_SIZE, palette, radii, type PaletteColor } from '../../theme';
+import type { PatternGroup } from '../../types/patterns';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { PressTarget } from '../common/PressTarget';
+import { HorizontalStack, VerticalStack } from '../common/Stacks';
+import { SurfaceCard } from '../common/SurfaceCard';
+import { ExpandableRows } from '../common/ExpandableRows';
+
+interface RowProps extends RankedSpot {
+  isFirst: boolean;
+  onOpen(): void;
+  onHunt(): void;
+}
+
+function getScoreColor(group: PatternGroup, isFirst: boolean): PaletteColor {
+  if (!hasSufficientSample(group)) return 'caption';
+  return isFirst && group.successCount > 0 ? 'primary' : 'secondary';
+}
+
+function RankedSpotRow({ group, score, isFirst, onOpen, onHunt }: RowProps): ReactElement {
+  const scoreColor = getScoreColor(group, isFirst);
+  return (
+    <HorizontalStack>
+      <PressTarget
+        aria-label={`${group.label}, scores ${score}, ${describeOutcomes(group)}`}
+        onPress={onOpen}
+        style={styles.spotButton}
+      >
+        <View style={[styles.score, { backgroundColor: applyOpacity(palette[scoreColor], 0.12) }]}>
+          <AppText variant="title" color={scoreColor}>
+            {score}
+          </AppText>
+        </View>
+        <VerticalStack fills>
+          <AppText variant="bodyStrong">{group.label}</AppText>
+          <AppText variant="caption" color="caption">
+            {describeOutcomes(group)}
+          </AppText>
+        </VerticalStack>
+      </PressTarget>
+      <ActionButton
+        variant="secondary"
+        label="Hunt here"
+        accessibilityLabel={`Hunt here: ${group.label}`}
+        onPress={onHunt}
+        style={styles.huntButton}
+      />
+    </HorizontalStack>
+  );
+}
+
+export function SpotRanking({ rankedSpots }: { rankedSpots: RankedSpot[] }): ReactElement {
+  const navigation = useNavigation();
+  const startTrip = useStartTrip();
+  return (
+    <SurfaceCard title="Where to sit">
+      {rankedSpots.length === 0 && (
+        <>
+          <AppText color="onSurfaceVariant">
+            Save your stands and blinds as spots, and they'll be ranked here for the day's conditions.
+          </AppText>
+          <ActionButton
+            variant="secondary"
+            icon="map-marker-plus-outline"
+            label="Add a spot"
+            onPress={() => navigation.navigate('SpotEditor', {})}
+          />
+        </>
+      )}
+      <ExpandableRows
+        items={rankedSpots}
+        initialRowCount={3}
+        renderRow={({ group, score }, index) => (
+          <RankedSpotRow
+            key={group.key}
+            group={group}
+            score={score}
+            isFirst={index === 0}
+            onOpen={() => navigation.navigate('SpotDetail', { spotId: group.key })}
+            onHunt={() => startTrip({ spotId: group.key })}
+          />
+        )}
+      />
+    </SurfaceCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  spotButton: { flex: 1, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
+  score: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
+  huntButton: { maxWidth: 104, paddingHorizontal: 12 },
+});
