@@ -31,13 +31,17 @@ export const TACTIC_KEYS_QUERY = sql`
   union select 'decoys:' || value from json_each(decoys)
   union select 'rattling:' || rattling where rattling is not null`;
 
-function createOptionalEquality(column: string, value: string | number | null): SqlCondition {
-  return value === null ? sql`true` : sql`${sql.ref(column)} = ${value}`;
+function createOptionalEquality(
+  expression: RawBuilder<unknown>,
+  value: string | number | null,
+): SqlCondition {
+  return value === null ? sql`true` : sql`${expression} = ${value}`;
 }
 
 export function createFilterCondition({ species, seasonStartYear }: PatternFilter): SqlCondition {
-  return sql`${createOptionalEquality('targetSpecies', species)}
-    and ${createOptionalEquality('seasonStartYear', seasonStartYear)}`;
+  // The unary plus makes SQLite scan a covering index instead of tripBySpecies, which rarely excludes many rows.
+  return sql`${createOptionalEquality(sql`+targetSpecies`, species)}
+    and ${createOptionalEquality(sql`seasonStartYear`, seasonStartYear)}`;
 }
 
 /** Matches the filtered trips, except future trips and a trip in progress that is not yet a success. */
@@ -51,7 +55,7 @@ export function createScopeCondition(scope: ResolvedScope): SqlCondition {
 }
 
 export function createSightingCondition({ species }: PatternFilter): SqlCondition {
-  return createOptionalEquality('sighting.species', species);
+  return createOptionalEquality(sql`sighting.species`, species);
 }
 
 export function createGroupCondition({ dimension, key }: GroupSelector, filter: PatternFilter): SqlCondition {

@@ -4,8 +4,9 @@ import type { PressureTrend, SuccessRule, WindDirection } from './enums';
 export const PREDICTOR_FACTORS = ['wind', 'moon', 'pressureTrend', 'spot'] as const;
 export type PredictorFactor = (typeof PREDICTOR_FACTORS)[number];
 
-/** A property by which trips are grouped. A trip can be in several `tactic` groups, and in one of any other. */
-export type PatternDimension = PredictorFactor | 'standType' | 'method' | 'tactic';
+/** The properties by which trips are grouped. A trip can be in several `tactic` groups, and in one of any other. */
+export const PATTERN_DIMENSIONS = [...PREDICTOR_FACTORS, 'standType', 'method', 'tactic'] as const;
+export type PatternDimension = (typeof PATTERN_DIMENSIONS)[number];
 
 /** A null field matches every trip. */
 export interface PatternFilter {

@@ -4,6 +4,7 @@ const COMPASS_POINTS = `'N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'`;
 const ANIMAL_CLASSES = `'buck', 'doe', 'fawn', 'bull', 'cow', 'calf', 'tom', 'jake', 'hen', 'boar', 'sow',
   'ram', 'ewe', 'drake', 'rooster', 'unknown'`;
 const COORDINATES_CHECK = `check (lat between -90 and 90 and lon between -180 and 180 and (lat is null) = (lon is null))`;
+const OUTCOME_COLUMNS = 'harvestCount, targetSeenCount, targetSpecies';
 
 const STATEMENTS = [
   `create table spot (
@@ -55,6 +56,14 @@ const STATEMENTS = [
   `create index tripBySpot on trip (spotId, startAt, id)`,
   `create index tripBySeason on trip (seasonStartYear, durationMs, seenCount, harvestCount)`,
   `create index tripBySpecies on trip (targetSpecies, startAt)`,
+  // One covering index for each pattern, so that its groups are counted in one scan without a sort.
+  `create index outcomeByWind on trip (coalesce(windDir, measuredWindDir), ${OUTCOME_COLUMNS})`,
+  `create index outcomeByMoon on trip (moonBand, ${OUTCOME_COLUMNS})`,
+  `create index outcomeByPressureTrend on trip (pressureTrend, ${OUTCOME_COLUMNS})`,
+  `create index outcomeBySpot on trip (spotId, ${OUTCOME_COLUMNS})`,
+  `create index outcomeByStandType on trip (standType, ${OUTCOME_COLUMNS})`,
+  `create index outcomeByMethod on trip (method, ${OUTCOME_COLUMNS})`,
+  `create index outcomeByTactics on trip (scents, calls, decoys, rattling, ${OUTCOME_COLUMNS})`,
 
   `create table weather (
     id text primary key,
