@@ -19,7 +19,7 @@ const ESM_PACKAGE_PREFIXES = [
 ];
 
 const sharedConfig = {
-  roots: ['<rootDir>/src', '<rootDir>/map', '<rootDir>/dev'],
+  roots: ['<rootDir>/src', '<rootDir>/map', '<rootDir>/dev', '<rootDir>/scripts'],
   transformIgnorePatterns: [`/node_modules/(?!${ESM_PACKAGE_PREFIXES.join('|')})`],
 };
 

@@ -1,3 +1,4 @@
 export * from './dimensions';
+export * from './mapPalette';
 export * from './palette';
 export * from './typeScale';
