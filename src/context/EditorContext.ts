@@ -1,7 +1,10 @@
-import { createContext } from 'react';
+import { createContext, use } from 'react';
 import type { View } from 'react-native';
+import type { HereRequest } from '../hooks/useHereRequest';
 
-interface EditorActions {
+interface EditorControls {
+  hereRequest: HereRequest;
+  scrollToView(view: View): void;
   /** Scrolls to the first error of a failed submission. */
   revealError(errorView: View): void;
   /** Call before leaving the app for the camera: Android can end the process behind it. */
@@ -9,4 +12,10 @@ interface EditorActions {
 }
 
 /** Null outside an editor. */
-export const EditorContext = createContext<EditorActions | null>(null);
+export const EditorContext = createContext<EditorControls | null>(null);
+
+export function useEditorControls(): EditorControls {
+  const controls = use(EditorContext);
+  if (!controls) throw new Error('useEditorControls requires an EditorLayout ancestor');
+  return controls;
+}

@@ -1,45 +1,77 @@
-import type {
-  Coordinates,
-  Harvest,
-  IsoInstant,
-  OptionalCoordinates,
-  PhotoFile,
-  Sighting,
-  Trip,
-} from '../types/entities';
+// The initial values of the sighting, harvest and sign editors.
+import type { Coordinates, IsoInstant, OptionalCoordinates, Photo, Trip } from '../types/entities';
+import type { SignEditorData, TripRecords } from '../types/readModels';
 import { capitalizeFirst } from './text';
 import { getDefaultRecordTime } from './trip/tripTimes';
+import type {
+  AnimalFormValues,
+  HarvestFormValues,
+  SightingFormValues,
+  SignFormValues,
+} from './validation/fieldRecordSchemas';
 
-function createAnimalFields(
-  trip: Trip,
-  id: string,
-): Pick<Sighting, 'id' | 'tripId' | 'species' | 'count' | 'notes' | 'lat' | 'lon' | 'animalClass'> {
+type StoredRecord = OptionalCoordinates & { id: string; notes: string | null };
+type StoredFormValues<Entity> = Omit<Entity, 'lat' | 'lon' | 'notes'> &
+  Pick<AnimalFormValues, 'pin' | 'notes' | 'photos'>;
+
+export function getOwnPin({ lat, lon }: OptionalCoordinates): Coordinates | null {
+  return lat === null || lon === null ? null : { lat, lon };
+}
+
+function toFormValues<Entity extends StoredRecord>(
+  record: Entity,
+  photos: Photo[],
+): StoredFormValues<Entity> {
+  const { lat, lon, notes, ...fields } = record;
+  return {
+    ...fields,
+    pin: getOwnPin(record),
+    notes: notes ?? '',
+    photos: photos.filter(photo => photo.ownerId === record.id),
+  };
+}
+
+function createAnimalDefaults(trip: Trip, id: string): AnimalFormValues {
   return {
     id,
     tripId: trip.id,
     species: trip.targetSpecies,
     animalClass: 'unknown',
     count: 1,
-    notes: null,
-    lat: null,
-    lon: null,
+    pin: null,
+    notes: '',
+    photos: [],
   };
 }
 
-export function createDefaultSighting(trip: Trip, id: string, now: IsoInstant): Sighting {
+/** Returns the trip's sighting `id`, or the defaults of a new one. */
+export function createSightingFormValues(
+  { trip, sightings, photos }: TripRecords,
+  id: string,
+  now: IsoInstant,
+): SightingFormValues {
+  const storedSighting = sightings.find(sighting => sighting.id === id);
+  if (storedSighting) return toFormValues(storedSighting, photos);
   return {
-    ...createAnimalFields(trip, id),
+    ...createAnimalDefaults(trip, id),
     seenAt: getDefaultRecordTime(trip, now),
     distanceYd: null,
     travelDir: null,
   };
 }
 
-export function createDefaultHarvest(trip: Trip, id: string, now: IsoInstant): Harvest {
+/** Returns the trip's harvest `id`, or the defaults of a new one. */
+export function createHarvestFormValues(
+  { trip, harvests, photos }: TripRecords,
+  id: string,
+  now: IsoInstant,
+): HarvestFormValues {
+  const storedHarvest = harvests.find(harvest => harvest.id === id);
+  if (storedHarvest) return { ...toFormValues(storedHarvest, photos), weapon: storedHarvest.weapon ?? '' };
   return {
-    ...createAnimalFields(trip, id),
+    ...createAnimalDefaults(trip, id),
     harvestedAt: getDefaultRecordTime(trip, now),
-    weapon: trip.method && trip.method !== 'other' ? capitalizeFirst(trip.method) : null,
+    weapon: trip.method && trip.method !== 'other' ? capitalizeFirst(trip.method) : '',
     shotDistanceYd: null,
     weightLb: null,
     points: null,
@@ -52,20 +84,24 @@ export function createDefaultHarvest(trip: Trip, id: string, now: IsoInstant): H
   };
 }
 
-export function getOwnPin({ lat, lon }: OptionalCoordinates): Coordinates | null {
-  return lat === null || lon === null ? null : { lat, lon };
-}
-
-type PinnedRecord = OptionalCoordinates & { notes: string | null };
-type RecordFormValues<Entity> = Omit<Entity, keyof PinnedRecord> & {
-  pin: Coordinates | null;
-  notes: string;
-  photos: PhotoFile[];
-};
-
-export function toRecordFormValues<Entity extends PinnedRecord>(
-  { lat, lon, notes, ...fields }: Entity,
-  photos: PhotoFile[],
-): RecordFormValues<Entity> {
-  return { ...fields, pin: getOwnPin({ lat, lon }), notes: notes ?? '', photos };
+/** New sign takes the trip's location but not its spot, so that it is deleted with the trip. */
+export function createSignFormValues(
+  { record, trip, spot, photos }: SignEditorData,
+  coordinates: Coordinates | undefined,
+  newId: string,
+  now: IsoInstant,
+): SignFormValues {
+  if (record) return toFormValues(record, photos);
+  const origin = coordinates ?? spot ?? trip;
+  return {
+    id: newId,
+    tripId: trip?.id ?? null,
+    spotId: spot?.id ?? null,
+    types: [],
+    pin: origin && getOwnPin(origin),
+    foundAt: trip ? getDefaultRecordTime(trip, now) : now,
+    freshness: null,
+    notes: '',
+    photos: [],
+  };
 }

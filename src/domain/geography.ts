@@ -1,4 +1,4 @@
-import { getDistance } from 'geolib';
+import { getDistance, getGreatCircleBearing } from 'geolib';
 import type { Coordinates } from '../types/entities';
 
 export const METERS_PER_YARD = 0.9144;
@@ -27,4 +27,8 @@ export function formatLatLon({ lat, lon }: Coordinates): string {
 
 export function formatLocationName(location: Coordinates & { locationName: string | null }): string {
   return location.locationName ?? formatLatLon(location);
+}
+
+export function measureBearingDeg(from: Coordinates, to: Coordinates): number {
+  return getGreatCircleBearing({ lat: from.lat, lon: from.lon }, { lat: to.lat, lon: to.lon });
 }

@@ -2,6 +2,8 @@ import { CUSTOM_SPECIES_TRAITS, SPECIES_PROFILES, type SpeciesProfile } from '..
 import type { AnimalClass } from '../types/enums';
 import { capitalizeFirst, normalizeName, toSearchKey } from './text';
 
+const COMMON_SPECIES_NAMES = ['Whitetail', 'Turkey', 'Duck', 'Hog'];
+
 export function listSpeciesSearchKeys({ name, pluralName = name, synonyms = [] }: SpeciesProfile): string[] {
   return [name, pluralName, ...synonyms].map(toSearchKey);
 }
@@ -37,4 +39,10 @@ export function isNewSpeciesName(query: string, usedNames: readonly string[]): b
 
 export function listAnimalClasses(speciesName: string): AnimalClass[] {
   return [...getSpeciesProfile(speciesName).classes, 'unknown'];
+}
+
+/** Lists the most recently hunted species, padded with common ones. `selectedName` takes the last position if absent. */
+export function listSuggestedSpecies(huntedNames: readonly string[], selectedName: string): string[] {
+  const names = [...new Set([...huntedNames, ...COMMON_SPECIES_NAMES])].slice(0, COMMON_SPECIES_NAMES.length);
+  return selectedName === '' || names.includes(selectedName) ? names : [...names.slice(0, -1), selectedName];
 }

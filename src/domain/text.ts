@@ -32,3 +32,12 @@ export function formatCountedNoun(count: number, singular: string, plural = `${s
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
   return parts.filter(Boolean).join(' · ');
 }
+
+export function appendTranscript(notes: string, transcript: string): string {
+  return notes === '' || /\s$/.test(notes) ? notes + transcript : `${notes} ${transcript}`;
+}
+
+/** Returns "a", "a and b", or "a, b and c". */
+export function joinWithAnd(parts: readonly string[]): string {
+  return [parts.slice(0, -1).join(', '), parts.at(-1)].filter(Boolean).join(' and ');
+}

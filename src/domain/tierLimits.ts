@@ -18,3 +18,9 @@ export function isEntitlementActive(entitlement: Entitlement | null, now: IsoIns
 export function getRemainingCount(usedCount: number, freeLimit: number, isPro: boolean): number {
   return isPro ? Infinity : Math.max(0, freeLimit - usedCount);
 }
+
+export function describeRemainingTrips(remainingCount: number): string {
+  return remainingCount === 0
+    ? `All ${FREE_TRIP_LIMIT} free trips used`
+    : `${remainingCount} of ${FREE_TRIP_LIMIT} free trips left`;
+}

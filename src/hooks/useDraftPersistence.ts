@@ -42,7 +42,9 @@ export function useDraftPersistence<Input extends FieldValues, Output>(
 
   async function discardDraft(): Promise<void> {
     scheduleWrite.cancel();
+    const { photos = [] } = getValues();
     await dispatch(draftEndpoints.deleteDraft.initiate(undefined, { track: false }));
+    await dispatch(draftEndpoints.deleteUnsavedPhotos.initiate(photos, { track: false }));
   }
 
   useEffect(() => {

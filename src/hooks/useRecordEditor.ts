@@ -2,15 +2,20 @@ import { zodResolver } from '@hookform/resolvers/zod';
 import { useNavigation, usePreventRemove, useRoute, type NavigationAction } from '@react-navigation/native';
 import { useRef, useState } from 'react';
 import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import uuid from 'react-native-uuid';
 import type { z } from 'zod';
+import { useServiceContext } from '../context/ServicesContext';
+import { truncateToMinute } from '../domain/time/zonedTime';
 import type { DraftParams } from '../navigation/routeParams';
 import type { ServiceFailure } from '../services/ServiceError';
+import type { IsoInstant } from '../types/entities';
 import { useDraftPersistence } from './useDraftPersistence';
+import { useHereRequest, type HereRequest } from './useHereRequest';
 
 interface RecordEditorOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
   /** The values must survive a JSON round trip and include the record's id, which makes saving idempotent. */
-  createInitialValues(): Input;
+  createInitialValues(newId: string, now: IsoInstant): NoInfer<Input>;
   /** Rejects with a ServiceFailure. */
   saveRecord(output: Output): Promise<unknown>;
   /** Navigates away from the editor. */
@@ -19,10 +24,10 @@ interface RecordEditorOptions<Input, Output> {
 
 export interface RecordEditor<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
-  isRestored: boolean;
+  hereRequest: HereRequest;
   saveFailure: ServiceFailure | null;
   isConfirmingDiscard: boolean;
-  submitForm(): Promise<void>;
+  submitForm(): void;
   flushDraft(): Promise<void>;
   confirmDiscard(): void;
   cancelDiscard(): void;
@@ -37,20 +42,25 @@ export function useRecordEditor<Input extends FieldValues, Output>({
 }: RecordEditorOptions<Input, Output>): RecordEditor<Input, Output> {
   const navigation = useNavigation();
   const { draftValues } = useRoute().params as DraftParams;
+  const { clock } = useServiceContext();
   const [defaultValues] = useState(
-    () => ({ ...createInitialValues(), ...draftValues }) as DefaultValues<Input>,
+    () =>
+      ({
+        ...createInitialValues(uuid.v4(), truncateToMinute(clock.getNow())),
+        ...draftValues,
+      }) as DefaultValues<Input>,
   );
   const form = useForm<Input, unknown, Output>({
     resolver: zodResolver(schema),
     defaultValues,
     shouldFocusError: false,
   });
+  const hereRequest = useHereRequest();
   const [saveFailure, setSaveFailure] = useState<ServiceFailure | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const saveStatus = useRef<'idle' | 'saving' | 'saved'>('idle');
 
-  const isRestored = draftValues !== undefined;
-  const hasChanges = form.formState.isDirty || isRestored;
+  const hasChanges = form.formState.isDirty || draftValues !== undefined;
   const draft = useDraftPersistence(form, hasChanges);
 
   function leaveEditor(action: NavigationAction): void {
@@ -59,7 +69,8 @@ export function useRecordEditor<Input extends FieldValues, Output>({
   }
 
   usePreventRemove(hasChanges || draft.hasStoredDraft, ({ data }) => {
-    if (hasChanges && saveStatus.current !== 'saved') setBlockedAction(data.action);
+    if (saveStatus.current === 'saving') return;
+    if (hasChanges && saveStatus.current === 'idle') setBlockedAction(data.action);
     else leaveEditor(data.action);
   });
 
@@ -79,10 +90,10 @@ export function useRecordEditor<Input extends FieldValues, Output>({
 
   return {
     form,
-    isRestored,
+    hereRequest,
     saveFailure,
     isConfirmingDiscard: blockedAction !== null,
-    submitForm: () => form.handleSubmit(saveOutput)(),
+    submitForm: () => hereRequest.runAfterFix(form.handleSubmit(saveOutput)),
     flushDraft: draft.flushDraft,
     confirmDiscard: () => {
       setBlockedAction(null);

@@ -1,6 +1,61 @@
 import type { ReactElement } from 'react';
-import { StackScreenLayout } from '../components/common/StackScreenLayout';
+import { RecordLoader } from '../components/common/RecordLoader';
+import { ChoiceField } from '../components/form/ChoiceField';
+import { EditorLayout } from '../components/form/EditorLayout';
+import { NotesField } from '../components/form/NotesField';
+import { PhotosField } from '../components/photo/PhotosField';
+import { ConditionsSection } from '../components/tripEditor/ConditionsSection';
+import { SetupSection } from '../components/tripEditor/SetupSection';
+import { SpeciesSection } from '../components/tripEditor/SpeciesSection';
+import { TacticsSection } from '../components/tripEditor/TacticsSection';
+import { WhenSection } from '../components/tripEditor/WhenSection';
+import { WhereSection } from '../components/tripEditor/WhereSection';
+import { createTripFormValues } from '../domain/trip/tripFormValues';
+import { tripFormSchema } from '../domain/validation/tripFormSchema';
+import { selectPullTarget } from '../domain/weather/manualWeather';
+import { useRecordEditor } from '../hooks/useRecordEditor';
+import { useWeatherPull } from '../hooks/useWeatherPull';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { WITHOUT_RESULT_STATE } from '../store/journalApi';
+import { useLoadTripEditorDataQuery, useSaveTripMutation } from '../store/tripEndpoints';
+import { HUNTING_METHODS } from '../types/enums';
+import type { TripEditorData } from '../types/readModels';
 
-export function TripEditorScreen(): ReactElement {
-  return <StackScreenLayout title="TripEditor">{null}</StackScreenLayout>;
+type Props = RootScreenProps<'TripEditor'>;
+
+function TripForm({ data, navigation, route }: Props & { data: TripEditorData }): ReactElement {
+  const [saveTrip] = useSaveTripMutation(WITHOUT_RESULT_STATE);
+  const { canPull, startPull } = useWeatherPull();
+  const { storedRecords } = data;
+  const editor = useRecordEditor({
+    schema: tripFormSchema,
+    createInitialValues: (newId, now) => createTripFormValues(data, newId, now),
+    saveRecord: form => saveTrip(form).unwrap(),
+    onSaved: form => {
+      const pullTarget = canPull && selectPullTarget(form, storedRecords);
+      if (pullTarget) startPull(form.id, pullTarget);
+      if (storedRecords) navigation.goBack();
+      else navigation.replace('TripDetail', { tripId: form.id });
+    },
+  });
+
+  return (
+    <EditorLayout editor={editor} title={storedRecords ? 'Edit trip' : 'New trip'} saveLabel="Save trip">
+      <WhenSection />
+      <WhereSection data={data} />
+      <SpeciesSection huntedSpecies={data.huntedSpecies} />
+      <ChoiceField name="method" label="Method" options={HUNTING_METHODS} keepsSelection />
+      <SetupSection />
+      <ConditionsSection storedRecords={storedRecords} isInitiallyExpanded={route.params.opensWeather} />
+      <TacticsSection latestTrips={data.latestTrips} />
+      <NotesField placeholder="How you got in, what you heard, what you'd change" />
+      <PhotosField />
+    </EditorLayout>
+  );
+}
+
+export function TripEditorScreen(props: Props): ReactElement {
+  const { tripId, templateTripId, spotId } = props.route.params;
+  const query = useLoadTripEditorDataQuery({ tripId, templateTripId, spotId });
+  return <RecordLoader query={query}>{data => <TripForm {...props} data={data} />}</RecordLoader>;
 }

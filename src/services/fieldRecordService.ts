@@ -9,7 +9,7 @@ import { findTrip } from '../db/tripRepository';
 import { findTimeZone } from '../domain/time/timeZones';
 import type { Harvest, PhotoFile, Sighting, Sign } from '../types/entities';
 import type { FieldRecordType } from '../types/enums';
-import type { AnimalRecordDetail, SignDetail } from '../types/readModels';
+import type { AnimalRecordDetail, SignDetail, SignEditorData } from '../types/readModels';
 import { writeRecordWithPhotos } from './photoAttachmentService';
 import type { ServiceContext } from './serviceContext';
 
@@ -35,20 +35,6 @@ export async function findHarvestDetail(
   harvestId: string,
 ): Promise<AnimalRecordDetail<Harvest> | null> {
   return loadAnimalRecordDetail(context, await findHarvest(context.database, harvestId));
-}
-
-export async function findSignDetail(
-  { database }: ServiceContext,
-  signId: string,
-): Promise<SignDetail | null> {
-  const record = await findSign(database, signId);
-  if (!record) return null;
-  return {
-    record,
-    trip: record.tripId ? await findTrip(database, record.tripId) : null,
-    spot: record.spotId ? await findSpot(database, record.spotId) : null,
-    photos: await listOwnedPhotos(database, [signId]),
-  };
 }
 
 export function saveSighting(
@@ -97,4 +83,30 @@ export function deleteFieldRecord(
   return writeRecordWithPhotos(context, { ownerType: type, ownerId: recordId }, [], ({ database }) =>
     deleteFieldRecordRows(database, type, [recordId]),
   );
+}
+
+export interface SignEditorRequest {
+  signId?: string;
+  tripId?: string;
+  spotId?: string;
+}
+
+/** A stored sign's own trip and spot take precedence over those of `request`. */
+export async function loadSignEditorData(
+  { database }: ServiceContext,
+  request: SignEditorRequest,
+): Promise<SignEditorData> {
+  const record = request.signId ? await findSign(database, request.signId) : null;
+  const { tripId, spotId } = record ?? request;
+  return {
+    record,
+    trip: tripId ? await findTrip(database, tripId) : null,
+    spot: spotId ? await findSpot(database, spotId) : null,
+    photos: record ? await listOwnedPhotos(database, [record.id]) : [],
+  };
+}
+
+export async function findSignDetail(context: ServiceContext, signId: string): Promise<SignDetail | null> {
+  const { record, ...relatedRecords } = await loadSignEditorData(context, { signId });
+  return record && { record, ...relatedRecords };
 }

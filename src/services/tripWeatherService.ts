@@ -6,8 +6,6 @@ import {
   markWeatherOutdated,
   replaceTripWeather,
 } from '../db/weatherRepository';
-import { HOUR_MS } from '../domain/time/durations';
-import { getElapsedMs } from '../domain/time/zonedTime';
 import type { TripFormOutput } from '../domain/validation/tripFormSchema';
 import {
   hasWeatherFields,
@@ -15,7 +13,7 @@ import {
   isWeatherEdited,
   type WeatherTarget,
 } from '../domain/weather/manualWeather';
-import { toWeatherObservation } from '../domain/weather/weatherReports';
+import { isCurrentTime, toWeatherObservation } from '../domain/weather/weatherReports';
 import type { WeatherReport, WeatherSource } from '../types/capabilities/weather';
 import type { Trip } from '../types/entities';
 import { loadProAccess } from './entitlementService';
@@ -28,8 +26,6 @@ export interface WeatherPull {
   /** True only after the hunter has confirmed it. */
   replacesManual: boolean;
 }
-
-const CURRENT_CONDITIONS_RANGE_MS = 2 * HOUR_MS;
 
 export async function requireWeatherSource({
   weatherSource,
@@ -48,8 +44,7 @@ export async function fetchTripWeather(
   if (!(await loadProAccess(context)).isPro)
     throw new ServiceError('proRequired', 'automatic weather requires Pro');
   const source = await requireWeatherSource(context);
-  const isCurrent =
-    Math.abs(getElapsedMs(startAt, context.clock.getNow().toISOString())) <= CURRENT_CONDITIONS_RANGE_MS;
+  const isCurrent = isCurrentTime(startAt, context.clock.getNow().toISOString());
   const report = await (isCurrent
     ? source.getCurrentWeather(lat, lon)
     : source.getHourlyWeather(lat, lon, startAt));

@@ -6,7 +6,9 @@ import {
   findSignDetail,
   saveHarvest,
   saveSighting,
+  loadSignEditorData,
   saveSign,
+  type SignEditorRequest,
   type WithPhotos,
 } from '../services/fieldRecordService';
 import type { Harvest, Sighting, Sign } from '../types/entities';
@@ -16,6 +18,7 @@ import type {
   PageCursor,
   ResultPage,
   SignDetail,
+  SignEditorData,
   SignListItem,
 } from '../types/readModels';
 import { CURSOR_PAGINATION, JOURNAL_TAGS, journalApi } from './journalApi';
@@ -25,6 +28,7 @@ export const {
   useFindHarvestDetailQuery,
   useFindSignDetailQuery,
   useListSignsInfiniteQuery,
+  useLoadSignEditorDataQuery,
   useSaveSightingMutation,
   useSaveHarvestMutation,
   useSaveSignMutation,
@@ -42,6 +46,9 @@ export const {
     findSignDetail: build.query<SignDetail | null, string>({
       query: signId => context => findSignDetail(context, signId),
       providesTags: JOURNAL_TAGS,
+    }),
+    loadSignEditorData: build.query<SignEditorData, SignEditorRequest>({
+      query: request => context => loadSignEditorData(context, request),
     }),
     listSigns: build.infiniteQuery<ResultPage<SignListItem>, SignFilter, PageCursor | null>({
       infiniteQueryOptions: CURSOR_PAGINATION,

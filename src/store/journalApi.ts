@@ -22,3 +22,6 @@ export const journalApi = createApi({
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });
+
+/** Options for a mutation hook whose caller awaits the result, so that the component need not render for it. */
+export const WITHOUT_RESULT_STATE = { selectFromResult: (): object => ({}) };

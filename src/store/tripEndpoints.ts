@@ -33,7 +33,6 @@ export const {
     }),
     loadTripEditorData: build.query<TripEditorData, TripEditorRequest>({
       query: request => context => loadTripEditorData(context, request),
-      providesTags: ['Trip', 'Spot'],
     }),
     listTargetSpecies: build.query<string[], void>({
       query: () => context => listTargetSpecies(context.database),

@@ -99,3 +99,6 @@ export interface SignListItem {
   /** The name of the sign's spot, else of its trip's location. */
   locationName: string | null;
 }
+
+/** `record` is null for new sign. */
+export type SignEditorData = Omit<SignDetail, 'record'> & { record: Sign | null };

@@ -9,15 +9,18 @@ import { FLOATING_BUTTON_CLEARANCE } from './FloatingAddButton';
 import { LabelledSection } from './LabelledSection';
 import { QueryContent, type QueryState } from './QueryContent';
 
-export interface PagedQueryState<Item> extends QueryState<{ pages: ResultPage<Item>[] }> {
+interface PagedQueryState<Item> extends QueryState<{ pages: ResultPage<Item>[] }> {
   hasNextPage: boolean;
   fetchNextPage(): unknown;
 }
 
-interface Props<Item> {
+export interface PagedListSource<Item> {
   query: PagedQueryState<Item>;
   header?: ReactElement;
   emptyState: ReactElement;
+}
+
+interface Props<Item> extends PagedListSource<Item> {
   getKey(item: Item): string;
   getDate(item: Item): LocalDate;
   renderItem(item: Item): ReactElement;
@@ -39,7 +42,7 @@ export function PagedList<Item>({
     const previousItem = items[index - 1];
     const isFirstOfMonth = !previousItem || getDate(previousItem).slice(0, 7) !== date.slice(0, 7);
     return (
-      <View style={styles.row}>
+      <View style={listStyles.row}>
         {isFirstOfMonth && <LabelledSection label={formatCalendarDate(date, 'MMMM yyyy')} />}
         {renderItem(item)}
       </View>
@@ -61,14 +64,14 @@ export function PagedList<Item>({
           maintainVisibleContentPosition={{ disabled: true }}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
-          contentContainerStyle={styles.content}
+          contentContainerStyle={listStyles.content}
         />
       )}
     </QueryContent>
   );
 }
 
-const styles = StyleSheet.create({
+export const listStyles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: FLOATING_BUTTON_CLEARANCE },
   row: { paddingBottom: 12 },
 });

@@ -4,8 +4,8 @@ import { QueryContent, type QueryState } from './QueryContent';
 import { StackScreenLayout } from './StackScreenLayout';
 
 interface Props<Data> {
-  query: QueryState<Data | null>;
-  children(data: Data): ReactNode;
+  query: QueryState<Data>;
+  children(data: NonNullable<Data>): ReactNode;
 }
 
 /** Renders a whole screen for the loading, error and not-found (null) states of the record behind a route. */

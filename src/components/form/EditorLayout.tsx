@@ -6,6 +6,7 @@ import {
   KeyboardStickyView,
   type KeyboardAwareScrollViewRef,
 } from 'react-native-keyboard-controller';
+import { useReducedMotion } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EditorContext } from '../../context/EditorContext';
 import { FREE_PHOTO_LIMIT, FREE_TRIP_LIMIT } from '../../domain/tierLimits';
@@ -23,13 +24,13 @@ interface Props<Input extends FieldValues, Output> {
   editor: RecordEditor<Input, Output>;
   title: string;
   saveLabel: string;
-  /** Shows the Save button as busy while the editor waits for something other than the save. */
-  isWaiting?: boolean;
   children: ReactNode;
 }
 
 // Room between the keyboard and the focused field for the footer and the field's error.
 const KEYBOARD_CLEARANCE = 128;
+// Room above an error for the field that it belongs to.
+const ERROR_TOP_MARGIN = 200;
 
 const SAVE_FAILURES: Record<string, { message: string; feature?: ProFeature }> = {
   storageFull: { message: 'Not saved: this phone is out of storage. Free up some space and save again.' },
@@ -57,7 +58,6 @@ export function EditorLayout<Input extends FieldValues, Output>({
   editor,
   title,
   saveLabel,
-  isWaiting,
   children,
 }: Props<Input, Output>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -65,18 +65,25 @@ export function EditorLayout<Input extends FieldValues, Output>({
   const contentRef = useRef<View>(null);
   const revealedSubmitCount = useRef(0);
   const { submitCount } = editor.form.formState;
+  const { hereRequest, flushDraft } = editor;
+  const isMotionReduced = useReducedMotion();
+
+  function scrollToView(view: View, topMargin = 8): void {
+    if (!contentRef.current) return;
+    view.measureLayout(contentRef.current, (_, y) =>
+      scrollRef.current?.scrollTo({ y: y - topMargin, animated: !isMotionReduced }),
+    );
+  }
 
   function revealError(errorView: View): void {
-    if (revealedSubmitCount.current === submitCount || !contentRef.current) return;
+    if (revealedSubmitCount.current === submitCount) return;
     revealedSubmitCount.current = submitCount;
-    errorView.measureLayout(contentRef.current, (_, y) =>
-      scrollRef.current?.scrollTo({ y: y - 200, animated: false }),
-    );
+    scrollToView(errorView, ERROR_TOP_MARGIN);
   }
 
   return (
     <FormProvider {...editor.form}>
-      <EditorContext value={{ revealError, flushDraft: editor.flushDraft }}>
+      <EditorContext value={{ hereRequest, scrollToView, revealError, flushDraft }}>
         <StackScreenLayout title={title} dismissal="close">
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -92,7 +99,11 @@ export function EditorLayout<Input extends FieldValues, Output>({
               {editor.saveFailure && (
                 <SaveFailureNotice code={editor.saveFailure.code} onUpgraded={editor.submitForm} />
               )}
-              <ActionButton label={saveLabel} isBusy={isWaiting} onPress={editor.submitForm} />
+              <ActionButton
+                label={saveLabel}
+                isBusy={hereRequest.hasQueuedAction}
+                onPress={editor.submitForm}
+              />
             </FooterBar>
           </KeyboardStickyView>
         </StackScreenLayout>

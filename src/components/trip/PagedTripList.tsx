@@ -1,16 +1,10 @@
 import type { ReactElement } from 'react';
 import { toZonedDate } from '../../domain/time/zonedTime';
 import type { TripListItem } from '../../types/readModels';
-import { PagedList, type PagedQueryState } from '../common/PagedList';
+import { PagedList, type PagedListSource } from '../common/PagedList';
 import { TripListCard } from './TripListCard';
 
-interface Props {
-  query: PagedQueryState<TripListItem>;
-  header?: ReactElement;
-  emptyState: ReactElement;
-}
-
-export function PagedTripList(props: Props): ReactElement {
+export function PagedTripList(props: PagedListSource<TripListItem>): ReactElement {
   return (
     <PagedList
       {...props}

@@ -1,6 +1,13 @@
 import type { IsoInstant, Trip } from '../../types/entities';
 import { DAY_LENGTH_MS, HOUR_MS } from '../time/durations';
-import { getElapsedMs, offsetDate, offsetInstant, toInstant, toZonedDate } from '../time/zonedTime';
+import {
+  getElapsedMs,
+  offsetDate,
+  offsetInstant,
+  toInstant,
+  toZonedClockTime,
+  toZonedDate,
+} from '../time/zonedTime';
 
 export type TripSpan = Pick<Trip, 'startAt' | 'endAt' | 'timeZone'>;
 
@@ -66,4 +73,19 @@ export function resolveEndTime(
     candidates.find(candidate => getGapToTripMs({ startAt, endAt: null, timeZone }, candidate) === 0) ??
     sameDateEnd
   );
+}
+
+/** A start on another date moves the end by as many days, unless the trip lasts days and the end is still valid. */
+export function moveTripStart({ startAt, endAt, timeZone }: TripSpan, nextStartAt: IsoInstant): TripSpan {
+  const dayCount =
+    getElapsedMs(toZonedDate(startAt, timeZone), toZonedDate(nextStartAt, timeZone)) / DAY_LENGTH_MS;
+  const isMultiDay = endAt !== null && getElapsedMs(startAt, endAt) >= DAY_LENGTH_MS;
+  if (endAt === null || dayCount === 0 || (isMultiDay && nextStartAt <= endAt))
+    return { startAt: nextStartAt, endAt, timeZone };
+  const nextEndDate = offsetDate(toZonedDate(endAt, timeZone), dayCount);
+  return {
+    startAt: nextStartAt,
+    endAt: toInstant(nextEndDate, toZonedClockTime(endAt, timeZone), timeZone),
+    timeZone,
+  };
 }

@@ -42,3 +42,15 @@ export function parseTypedNumber(text: string): number | null {
   if (magnitude === null) return null;
   return normalizedText.startsWith('-') && magnitude !== 0 ? -magnitude : magnitude;
 }
+
+/** Returns the whole part of `text` followed by `fractionGlyph`. Text that is not a number is kept. */
+export function replaceFraction(text: string, fractionGlyph: string): string {
+  const value = parseTypedNumber(text);
+  const wholeText = value === null ? text : String(Math.trunc(value) || '');
+  return `${wholeText} ${fractionGlyph}`.trim();
+}
+
+export function toggleMinusSign(text: string): string {
+  const normalizedText = normalizeCharacters(text);
+  return normalizedText.startsWith('-') ? normalizedText.slice(1) : `-${normalizedText}`;
+}

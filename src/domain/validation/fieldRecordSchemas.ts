@@ -17,10 +17,7 @@ const animalFields = {
   id: z.string(),
   tripId: z.string(),
   species: speciesSchema,
-  animalClass: z
-    .enum(ANIMAL_CLASSES)
-    .nullable()
-    .transform(animalClass => animalClass ?? 'unknown'),
+  animalClass: z.enum(ANIMAL_CLASSES),
   count: createMeasurementSchema(MEASUREMENT_RULES.count).refine(
     count => count !== null,
     'Count must be at least 1.',

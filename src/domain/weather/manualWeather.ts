@@ -1,4 +1,5 @@
 import type { Trip } from '../../types/entities';
+import type { TripRecords } from '../../types/readModels';
 import type { TripFormValues, WeatherFields } from '../validation/tripFormSchema';
 
 /** The values that determine a trip's automatic weather. */
@@ -36,4 +37,14 @@ export function isWeatherEdited({
   return (Object.keys(weather) as (keyof WeatherFields)[]).some(
     name => weather[name] !== initialWeather[name],
   );
+}
+
+/** Returns what to fetch for the form, or null when its weather is manual or its stored trip has the same target. */
+export function selectPullTarget(
+  form: Pick<TripFormValues, 'weather' | 'initialWeather' | 'location' | 'startAt'>,
+  storedRecords: TripRecords | null,
+): WeatherTarget | null {
+  if (!form.location || isWeatherEdited(form) || storedRecords?.weather?.source === 'manual') return null;
+  const target = toWeatherTarget({ ...form.location, startAt: form.startAt });
+  return storedRecords && isSameWeatherTarget(storedRecords.trip, target) ? null : target;
 }

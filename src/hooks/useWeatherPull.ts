@@ -1,0 +1,22 @@
+import { useServiceContext } from '../context/ServicesContext';
+import { toWeatherTarget, type WeatherTarget } from '../domain/weather/manualWeather';
+import { pullTripWeather } from '../store/weatherPullSlice';
+import { useAppDispatch, useIsPro } from './storeHooks';
+
+interface WeatherPullControls {
+  isConfigured: boolean;
+  canPull: boolean;
+  startPull(tripId: string, target: WeatherTarget, options?: { replacesManual: boolean }): void;
+}
+
+export function useWeatherPull(): WeatherPullControls {
+  const dispatch = useAppDispatch();
+  const isPro = useIsPro();
+  const isConfigured = useServiceContext().weatherSource !== null;
+  return {
+    isConfigured,
+    canPull: isPro && isConfigured,
+    startPull: (tripId, target, options = { replacesManual: false }) =>
+      dispatch(pullTripWeather({ tripId, target: toWeatherTarget(target), ...options })),
+  };
+}
