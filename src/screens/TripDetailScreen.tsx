@@ -1,6 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StackScreenLayout } from '../components/common/StackScreenLayout';
+import { AstroCard } from '../components/astro/AstroCard';
+import { ActionButton } from '../components/common/ActionButton';
+import { DeleteRecordButton } from '../components/common/DeleteRecordButton';
+import { HeroScrollLayout } from '../components/common/HeroScrollLayout';
+import { IconAction } from '../components/common/IconAction';
+import { LabelledSection } from '../components/common/LabelledSection';
+import { NotesCard } from '../components/common/NotesCard';
+import { RecordLoader } from '../components/common/RecordLoader';
+import { presentTripRecords } from '../components/fieldRecord/recordPresentation';
+import { RecordTimeline } from '../components/fieldRecord/RecordTimeline';
+import { PhotoStrip } from '../components/photo/PhotoStrip';
+import { AddRecordBar } from '../components/trip/AddRecordBar';
+import { DIAGRAM_HEIGHT, TripDetailHeader } from '../components/trip/TripDetailHeader';
+import { TripProgressCard } from '../components/trip/TripProgressCard';
+import { TripSetupCard } from '../components/trip/TripSetupCard';
+import { TripWeatherCard } from '../components/weather/TripWeatherCard';
+import { formatLocationName } from '../domain/geography';
+import { describeTripDeletion } from '../domain/trip/tripDeletion';
+import { isTripInProgress } from '../domain/trip/tripTimes';
+import { useUnitSystem } from '../hooks/storeHooks';
+import { useCurrentInstant } from '../hooks/useCurrentInstant';
+import { useStartTrip } from '../hooks/useStartTrip';
+import type { RootScreenProps } from '../navigation/routeParams';
+import { useDeleteTripMutation, useFindTripDetailQuery } from '../store/tripEndpoints';
+import type { TripDetail } from '../types/readModels';
 
-export function TripDetailScreen(): ReactElement {
-  return <StackScreenLayout title="TripDetail">{null}</StackScreenLayout>;
+function TripDetailContent({ detail }: { detail: TripDetail }): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentInstant();
+  const startTrip = useStartTrip();
+  const [deleteTrip] = useDeleteTripMutation();
+  const records = presentTripRecords(detail, useUnitSystem());
+  const { trip, photos } = detail;
+  const isInProgress = isTripInProgress(trip, now);
+  const tripSpan = { start: trip.startAt, end: trip.endAt ?? (isInProgress ? now : trip.startAt) };
+  const editButton = (
+    <IconAction
+      icon="pencil-outline"
+      label="Edit trip"
+      onPress={() => navigation.navigate('TripEditor', { tripId: trip.id })}
+    />
+  );
+
+  return (
+    <>
+      <HeroScrollLayout
+        title={formatLocationName(trip)}
+        actions={editButton}
+        collapseOffset={DIAGRAM_HEIGHT / 2}
+      >
+        <TripDetailHeader detail={detail} records={records} now={now} />
+        {isInProgress && <TripProgressCard trip={trip} now={now} />}
+        <RecordTimeline trip={trip} records={records} />
+        <TripWeatherCard detail={detail} />
+        <AstroCard astro={detail.astro} timeZone={trip.timeZone} markedSpan={tripSpan} />
+        <TripSetupCard trip={trip} />
+        <NotesCard notes={trip.notes} />
+        {photos.length > 0 && (
+          <LabelledSection label="Photos">
+            <PhotoStrip photos={photos} />
+          </LabelledSection>
+        )}
+        <ActionButton
+          label="Hunt here again"
+          icon="repeat"
+          onPress={() => startTrip({ templateTripId: trip.id })}
+        />
+        <DeleteRecordButton
+          noun="trip"
+          message={describeTripDeletion(detail)}
+          deleteRecord={() => deleteTrip(trip.id).unwrap()}
+        />
+      </HeroScrollLayout>
+      <AddRecordBar trip={trip} photos={photos} />
+    </>
+  );
+}
+
+export function TripDetailScreen({ route }: RootScreenProps<'TripDetail'>): ReactElement {
+  return (
+    <RecordLoader query={useFindTripDetailQuery(route.params.tripId)}>
+      {detail => <TripDetailContent detail={detail} />}
+    </RecordLoader>
+  );
 }

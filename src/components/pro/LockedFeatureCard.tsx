@@ -16,16 +16,17 @@ interface Props {
   icon: IconSource;
   title: string;
   description: string;
+  onUpgraded?(): void;
 }
 
 /** Stands in for any Pro feature on the free tier, and opens the paywall. */
-export function LockedFeatureCard({ feature, icon, title, description }: Props): ReactElement {
+export function LockedFeatureCard({ feature, icon, title, description, onUpgraded }: Props): ReactElement {
   const promptUpgrade = useUpgradePrompt();
   return (
     <PressTarget
       aria-label={`${title}, unlock with Pro`}
       accessibilityHint={description}
-      onPress={() => promptUpgrade(feature)}
+      onPress={() => promptUpgrade(feature, onUpgraded)}
       style={styles.card}
     >
       <IconDisc icon={icon} size={44} />
