@@ -24,7 +24,7 @@ import type {
 import type { PageCursor, ResultPage, TripListItem } from '../types/readModels';
 import type { ServiceContext } from './serviceContext';
 
-const PRESSURE_POINT_LIMIT = 40;
+const PRESSURE_POINT_LIMIT = 30;
 
 async function resolveScope(database: JournalDatabase, scope: PatternScope): Promise<ResolvedScope> {
   const tripInProgress = await findTripInProgress(database, scope.now);

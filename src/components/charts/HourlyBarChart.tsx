@@ -1,13 +1,14 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { G } from 'react-native-svg';
-import { VictoryBar } from 'victory-native';
+import { Bar, VictoryBar } from 'victory-native';
 import { findPeakHour } from '../../domain/patterns/findings';
 import { palette } from '../../theme';
 import type { HourlySightings } from '../../types/patterns';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { ChartCanvas } from './ChartCanvas';
 import { getGroupFillColor } from './groupAppearance';
+import { SeriesPath } from './SeriesPath';
 import { TickLabel } from './TickLabel';
 
 const HOURS_PER_DAY = 24;
@@ -45,6 +46,7 @@ export const HourlyBarChart = memo(function HourlyBarChart({
             padding={0}
             domain={{ x: [0, HOURS_PER_DAY], y: [0, HEIGHT] }}
             data={bars}
+            dataComponent={<Bar pathComponent={<SeriesPath />} />}
             barWidth={width / HOURS_PER_DAY - BAR_GAP}
             cornerRadius={BASE_BAR_HEIGHT}
             style={{ data: { fill: ({ datum }) => datum.fill } }}

@@ -1,11 +1,12 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Defs, G, Line, LinearGradient, Stop } from 'react-native-svg';
-import { VictoryArea, VictoryScatter } from 'victory-native';
+import { Area, Point, VictoryArea, VictoryScatter } from 'victory-native';
 import { computePressureTicks } from '../../domain/charts/pressureAxis';
 import { useUnitSystem } from '../../hooks/storeHooks';
 import { palette, typeScale, type PaletteColor } from '../../theme';
 import { ChartCanvas } from './ChartCanvas';
+import { SeriesPath } from './SeriesPath';
 import { TickLabel } from './TickLabel';
 
 interface PressureDatum {
@@ -67,6 +68,7 @@ export function PressurePlot({ data, xDomain, height, markerColor }: Props): Rea
               {...seriesProps}
               width={width}
               data={data}
+              dataComponent={<Area pathComponent={<SeriesPath />} />}
               y0={() => baselineHpa}
               interpolation="monotoneX"
               style={{ data: { fill: `url(#${gradientId})`, stroke: palette.weather, strokeWidth: 2 } }}
@@ -75,6 +77,7 @@ export function PressurePlot({ data, xDomain, height, markerColor }: Props): Rea
               {...seriesProps}
               width={width}
               data={data.filter(datum => datum.isMarked && datum.pressureHpa !== null)}
+              dataComponent={<Point pathComponent={<SeriesPath />} />}
               size={5}
               style={{ data: { fill: palette[markerColor], stroke: palette.surface, strokeWidth: 1.5 } }}
             />

@@ -18,7 +18,7 @@ export function WindBreakdown({ groups, bestGroup, finding, onSelectGroup }: Pro
   const calmGroup = groups.find(group => group.key === 'calm');
   return (
     <>
-      <HorizontalStack wraps style={styles.row}>
+      <HorizontalStack wraps gap={12} style={styles.row}>
         <WindRoseChart
           groups={groups.filter(group => group !== calmGroup)}
           bestGroup={bestGroup}
@@ -48,6 +48,6 @@ export function WindBreakdown({ groups, bestGroup, finding, onSelectGroup }: Pro
 }
 
 const styles = StyleSheet.create({
-  row: { justifyContent: 'center' },
+  row: { justifyContent: 'center', rowGap: 4 },
   finding: { flexGrow: 1, flexBasis: 84 },
 });
