@@ -8,7 +8,9 @@ type Insets = MapDisplayOptions['insets'];
 
 export const MAX_ZOOM = 19;
 const MAX_FIT_ZOOM = 16;
-const FIT_PADDING = 64;
+const VERTICAL_PADDING = 64;
+/** Keeps a pin clear of the column of buttons. */
+const SIDE_PADDING = 88;
 const EASE_DURATION_MS = 300;
 const MAX_EASED_ZOOM_DELTA = 4;
 const GESTURE_REPORT_INTERVAL_MS = 80;
@@ -27,10 +29,10 @@ export function isInView(map: MapLibreMap, point: Coordinates): boolean {
 function toCameraOptions(map: MapLibreMap, target: CameraTarget, insets: Insets): CameraOptions {
   if ('center' in target) return { center: toPosition(target.center), zoom: target.zoom ?? map.getZoom() };
   const padding = {
-    top: insets.top + FIT_PADDING,
-    bottom: FIT_PADDING,
-    left: FIT_PADDING,
-    right: FIT_PADDING,
+    top: insets.top + VERTICAL_PADDING,
+    bottom: VERTICAL_PADDING,
+    left: SIDE_PADDING,
+    right: SIDE_PADDING,
   };
   const bounds = new LngLatBounds(toPosition(target.southWest), toPosition(target.northEast));
   // cameraForBounds returns undefined when the view is smaller than the padding.
@@ -58,11 +60,11 @@ export function easeToTarget(
 }
 
 /** Pans up as far as needed for `point` to clear the native view that covers the bottom of the page. */
-export function revealPoint(map: MapLibreMap, point: Coordinates, insets: Insets): void {
-  const lowestY = map.getContainer().clientHeight - insets.bottom - FIT_PADDING;
+export async function revealPoint(map: MapLibreMap, point: Coordinates, insets: Insets): Promise<void> {
+  if (map.isMoving()) await map.once('moveend');
+  const lowestY = map.getContainer().clientHeight - insets.bottom - VERTICAL_PADDING;
   const overlap = map.project(toPosition(point)).y - lowestY;
-  if (overlap > 0 && isInView(map, point) && !map.isMoving())
-    map.panBy([0, overlap], { duration: EASE_DURATION_MS });
+  if (overlap > 0 && isInView(map, point)) map.panBy([0, overlap], { duration: EASE_DURATION_MS });
 }
 
 /** Reports the end of every move. A gesture is also reported as it goes, so that the picker's readout follows it. */

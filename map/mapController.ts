@@ -44,6 +44,7 @@ export function createMapController(map: MapLibreMap, initialOptions: MapDisplay
     if (options.selection && (hasChanged('selection') || hasChanged('insets')))
       revealPoint(map, options.selection, options.insets);
     showMarkers(map, options);
+    document.body.style.setProperty('--top-inset', `${options.insets.top}px`);
   }
 
   function handleMessage(message: AppMessage): void {

@@ -1,4 +1,4 @@
-/* applyPageTheme sets the custom properties. The page uses no MapLibre control, so it needs only these rules. */
+/* page.js sets the custom properties. The page uses no MapLibre control, so it needs only these rules. */
 body,
 #map {
   position: fixed;
@@ -21,6 +21,16 @@ canvas {
   position: absolute;
   outline: none;
   touch-action: none;
+}
+
+/* Keeps the status bar legible over labels. */
+body::after {
+  content: '';
+  position: fixed;
+  inset: 0 0 auto;
+  height: var(--top-inset);
+  background: linear-gradient(var(--shade-color) 35%, transparent);
+  pointer-events: none;
 }
 
 footer {

@@ -1,7 +1,7 @@
 import { useImperativeHandle, useRef } from 'react';
 import { StyleSheet } from 'react-native';
 import type { WebView } from 'react-native-webview';
-import { mapPalette } from '../theme/mapPalette';
+import { mapPalette } from '../theme';
 import type { MapHostView } from '../types/capabilities/mapHost';
 
 /** On iOS, /var is a symbolic link to /private/var, and system APIs report either form. */

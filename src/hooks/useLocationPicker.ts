@@ -24,6 +24,7 @@ interface LocationPickerState {
   location: PickedLocation | null;
   goToCoordinates(coordinates: Coordinates): void;
   selectSpot(spotId: string | undefined): void;
+  changeZoom(zoomDelta: number): void;
   /** Returns the typed coordinates when they are the latest input, else `location`. Null when they are invalid. */
   resolveLocation(): PickedLocation | null;
 }
@@ -77,6 +78,12 @@ export function useLocationPicker(
     bridge.moveCamera({ center });
   }
 
+  function changeZoom(zoomDelta: number): void {
+    // The camera stops following the opening point here, so the location must stop following it too.
+    setChosenLocation(location);
+    bridge.changeZoom(zoomDelta, location);
+  }
+
   function handlePageMessage(message: PageMessage): void {
     switch (message.type) {
       case 'pinsPressed':
@@ -99,5 +106,15 @@ export function useLocationPicker(
     return coordinates && toPickedLocation(coordinates);
   }
 
-  return { bridge, position, entry, pins, location, goToCoordinates, selectSpot, resolveLocation };
+  return {
+    bridge,
+    position,
+    entry,
+    pins,
+    location,
+    goToCoordinates,
+    selectSpot,
+    changeZoom,
+    resolveLocation,
+  };
 }

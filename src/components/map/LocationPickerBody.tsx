@@ -85,10 +85,7 @@ export function LocationPickerBody({ initialCoordinates, spots, onConfirm }: Pro
               {position.hasFailed ? (
                 <MapPositionNotice position={position} />
               ) : (
-                <CameraControls
-                  position={position}
-                  onZoom={zoomDelta => bridge.changeZoom(zoomDelta, location)}
-                />
+                <CameraControls position={position} onZoom={picker.changeZoom} />
               )}
             </VerticalStack>
           </>

@@ -23,6 +23,8 @@ const SIGN_MESSAGE = 'A minus means south or west. Remove it, or fix the N or E.
 const REPLACEMENTS: [RegExp, string][] = [
   [/[\u200B-\u200F\u202A-\u202E\u2066-\u2069\uFEFF]/g, ''],
   [/[\u2010-\u2015\u2212]/g, '-'],
+  // A detached minus is a sign only at the start or after a separator; elsewhere it could be a separator itself.
+  [/(^|[,;])\s*-\s+/g, '$1 -'],
   [/[()[\]{}:=]|\.\s*$/g, ' '],
   [/\s*(?:["″“”]|['′‘’´]{2}|SEC(?:ONDS?)?)/g, '"'],
   [/\s*(?:['′‘’´]|MIN(?:UTES?)?)/g, "'"],
@@ -58,8 +60,9 @@ function splitIntoAngleTexts(tokens: string[]): string[] {
   const hemisphereBoundary = /^[NSEW]/.test(text) ? / (?=[NSEW])/ : /(?<=[NSEW]) /;
   const boundary = [/[,;]/, hemisphereBoundary].find(pattern => pattern.test(text));
   if (boundary) return text.split(boundary).flatMap(part => part.trim() || []);
-  if (tokens.length % 2 === 1) return [text];
   const middleIndex = tokens.length / 2;
+  // "44° 22.8" is one angle, not two.
+  if (!Number.isInteger(middleIndex) || text.split('°').length === 2) return [text];
   return [tokens.slice(0, middleIndex).join(' '), tokens.slice(middleIndex).join(' ')];
 }
 
@@ -106,6 +109,11 @@ export function parseCoordinateText(text: string): CoordinateParseResult {
       tokens.length === 0 || (first && angles.length === 1) || parseAngle(tokens.join(' '));
     return { errorMessage: isIncomplete ? INCOMPLETE_MESSAGE : UNREADABLE_MESSAGE };
   }
+
+  // "44.38N 91.75" more likely lacks its W than means east.
+  const hasUnmarkedAngle = [first, second].some(angle => !angle.hemisphere && !angle.isNegative);
+  if (hasUnmarkedAngle && (first.hemisphere || second.hemisphere))
+    return { errorMessage: HEMISPHERE_MESSAGE };
 
   const isLongitudeFirst =
     /[EW]/.test(first.hemisphere) ||
