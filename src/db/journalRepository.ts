@@ -1,7 +1,13 @@
 // Reads and deletes the journal as a whole.
 import { sql, type Selectable } from 'kysely';
 import { splitIntoBatches } from '../domain/splitIntoBatches';
-import { ENTITY_TABLES, type EntityByTable, type EntityTable, type IsoInstant } from '../types/entities';
+import {
+  ENTITY_TABLES,
+  type EntityByTable,
+  type EntityTable,
+  type IsoInstant,
+  type Photo,
+} from '../types/entities';
 import type { RecordBatch, RecordCounts } from '../types/journalTransfer';
 import { fromSightingRow, fromSignRow, fromSpotRow, fromTripRow, fromWeatherRow } from './rowMapping';
 import type { JournalDatabase, JournalTables } from './tables';
@@ -63,19 +69,17 @@ export function countRecords(database: JournalDatabase): Promise<RecordCounts> {
     .executeTakeFirstOrThrow();
 }
 
-/** Stops counting at `maxCount`. A null `createdAfter` counts every trip. */
+/** A null `createdAfter` counts every trip. */
 export async function countTripsCreatedAfter(
   database: JournalDatabase,
   createdAfter: IsoInstant | null,
-  maxCount: number,
 ): Promise<number> {
-  const rows = await database
+  const { tripCount } = await database
     .selectFrom('trip')
-    .select('id')
-    .where('createdAt', '>', createdAfter ?? '')
-    .limit(maxCount)
-    .execute();
-  return rows.length;
+    .select(sql<number>`count(*)`.as('tripCount'))
+    .$if(createdAfter !== null, query => query.where('createdAt', '>', createdAfter))
+    .executeTakeFirstOrThrow();
+  return tripCount;
 }
 
 export async function mapWeatherIdsByTripId(database: JournalDatabase): Promise<Map<string, string>> {
@@ -83,9 +87,8 @@ export async function mapWeatherIdsByTripId(database: JournalDatabase): Promise<
   return new Map(rows.map(row => [row.tripId, row.id]));
 }
 
-export async function listPhotoUris(database: JournalDatabase): Promise<string[]> {
-  const rows = await database.selectFrom('photo').select('fileUri').execute();
-  return rows.map(row => row.fileUri);
+export function listPhotos(database: JournalDatabase): Promise<Photo[]> {
+  return database.selectFrom('photo').selectAll().execute();
 }
 
 export async function deleteAllRows(database: JournalDatabase): Promise<void> {

@@ -9,6 +9,8 @@ export function sumRecordCounts(counts: RecordCounts): number {
   return Object.values(counts).reduce((sum, count) => sum + count, 0);
 }
 
+const NO_BREAK_SPACE = '\u00A0';
+
 /** The tables that the hunter knows by name, in display order. Weather points are part of a weather reading. */
 const RECORD_NOUNS = [
   { table: 'trip', singular: 'trip', plural: 'trips' },
@@ -28,7 +30,9 @@ export function listCountedNouns(counts: RecordCounts): (typeof RECORD_NOUNS)[nu
 /** Returns "3 trips, 1 harvest and 2 photos". Weather is implied by trips, and is named only without them. */
 export function formatRecordCounts(counts: RecordCounts): string {
   return listCountedNouns(counts.trip > 0 ? { ...counts, weather: 0 } : counts)
-    .map(({ table, singular, plural }) => formatCountedNoun(counts[table], singular, plural))
+    .map(({ table, singular, plural }) =>
+      formatCountedNoun(counts[table], singular, plural).replace(' ', NO_BREAK_SPACE),
+    )
     .join(', ')
     .replace(/^(.*), /, '$1 and ');
 }

@@ -1,9 +1,5 @@
-import {
-  countRecords,
-  countTripsCreatedAfter,
-  forEachRecordBatch,
-  listPhotoUris,
-} from '../db/journalRepository';
+import { countRecords, countTripsCreatedAfter, forEachRecordBatch } from '../db/journalRepository';
+import { listReferencedFileUris } from '../db/photoRepository';
 import { assertWithinBackupLimits } from '../domain/backup/archiveEntries';
 import {
   BACKUP_VERSION,
@@ -47,7 +43,7 @@ function writeSnapshot(
     });
 
     // The photo directory also holds the photos of drafts, and orphans.
-    const photoFileNames = new Set((await listPhotoUris(transaction)).map(getFileName));
+    const photoFileNames = new Set([...(await listReferencedFileUris(transaction))].map(getFileName));
     const storedFiles = await fileStore.listFiles(getPhotoDirectory(fileStore));
     const photoFiles = storedFiles.filter(file => photoFileNames.has(file.name));
     return { manifest, files: [...(await fileStore.listFiles(directory)), ...photoFiles] };
@@ -82,5 +78,5 @@ export async function checkBackupReminderDue(
 ): Promise<boolean> {
   const latestInstant = [lastBackupAt, backupReminderDismissedAt].filter(Boolean).sort().pop() ?? null;
   const dueTripCount = latestInstant === null ? 1 : TRIPS_BETWEEN_REMINDERS;
-  return (await countTripsCreatedAfter(database, latestInstant, dueTripCount)) === dueTripCount;
+  return (await countTripsCreatedAfter(database, latestInstant)) >= dueTripCount;
 }

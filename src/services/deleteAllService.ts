@@ -1,6 +1,7 @@
 import { deleteAllRows, vacuumDatabase } from '../db/journalRepository';
 import { createProgressCounter } from '../domain/progress';
 import type { ProgressListener } from '../types/journalTransfer';
+import { clearLastWeather } from './currentWeatherService';
 import type { ServiceContext } from './serviceContext';
 import { getPhotoDirectory, getTransferDirectory, TRANSFER_OPERATIONS } from './transferDirectories';
 
@@ -11,6 +12,7 @@ import { getPhotoDirectory, getTransferDirectory, TRANSFER_OPERATIONS } from './
 export async function deleteAllData(context: ServiceContext, onProgress: ProgressListener): Promise<void> {
   const { database, fileStore } = context;
   await deleteAllRows(database);
+  await clearLastWeather(context);
 
   const files = [
     ...(await fileStore.listFiles(getPhotoDirectory(fileStore))),

@@ -1,16 +1,18 @@
 import { createNewRecordFilter } from '../db/createNewRecordFilter';
 import { insertJournalRecords } from '../db/insertJournalRecords';
-import { listPhotoUris } from '../db/journalRepository';
+import { listPhotos } from '../db/journalRepository';
 import { listSpots } from '../db/spotRepository';
+import { RECORDS_PER_FILE } from '../domain/backup/backupFormat';
 import { getFileName } from '../domain/getFileName';
 import { createProgressCounter, scaleProgress } from '../domain/progress';
 import { createZeroCounts } from '../domain/recordCounts';
+import { splitIntoBatches } from '../domain/splitIntoBatches';
 import { findTimeZone, isSupportedTimeZone } from '../domain/time/timeZones';
-import type { FileStore } from '../types/capabilities/files';
-import type { JournalRecords, Sign, Trip } from '../types/entities';
+import type { JournalRecords, Photo, Sign, Trip } from '../types/entities';
 import type { ProgressListener, RecordBatch, RecordCounts } from '../types/journalTransfer';
 import { forEachBackupBatch, pickBackup, type ExtractedBackup } from './backupReader';
-import type { ServiceContext } from './serviceContext';
+import { deleteUnsavedPhotoFiles, resolveDocumentPath } from './photoFileService';
+import { runInTransaction, type ServiceContext } from './serviceContext';
 import { discardTransferDirectory, getPhotoDirectory, resetTransferDirectory } from './transferDirectories';
 
 /** A valid backup in the cache directory. Pass it to restoreBackup, or call discardRestorePreview. */
@@ -22,20 +24,24 @@ export interface RestorePreview {
   missingPhotoFileCount: number;
 }
 
-function listPhotoFileNames(batch: RecordBatch): string[] {
-  return batch.table === 'photo' ? batch.records.map(photo => getFileName(photo.fileUri)) : [];
+function selectPhotos(batch: RecordBatch): Photo[] {
+  return batch.table === 'photo' ? batch.records : [];
 }
 
-/** Lists the photo files that the journal references, the phone has lost, and `backup` has. */
-async function listRecoverableFileNames(
+function hasPhotoFile(backup: ExtractedBackup, photo: Photo): boolean {
+  return backup.fileNames.has(getFileName(photo.fileUri));
+}
+
+/** Lists the stored photos whose file the phone has lost and `backup` has. */
+async function listRecoverablePhotos(
   { database, fileStore }: ServiceContext,
   backup: ExtractedBackup,
-): Promise<string[]> {
+): Promise<Photo[]> {
   const storedFiles = await fileStore.listFiles(getPhotoDirectory(fileStore));
   const storedFileNames = new Set(storedFiles.map(file => file.name));
-  return (await listPhotoUris(database))
-    .map(getFileName)
-    .filter(fileName => !storedFileNames.has(fileName) && backup.fileNames.has(fileName));
+  return (await listPhotos(database)).filter(
+    photo => !storedFileNames.has(getFileName(photo.fileUri)) && hasPhotoFile(backup, photo),
+  );
 }
 
 async function compareWithJournal(
@@ -44,15 +50,12 @@ async function compareWithJournal(
   onProgress: ProgressListener,
 ): Promise<RestorePreview> {
   const filterNewRecords = createNewRecordFilter(context.database);
-  const newCounts = {
-    ...createZeroCounts(),
-    photo: (await listRecoverableFileNames(context, backup)).length,
-  };
+  const newCounts = { ...createZeroCounts(), photo: (await listRecoverablePhotos(context, backup)).length };
   let missingPhotoFileCount = 0;
   await forEachBackupBatch(context.fileStore, backup, onProgress, async batch => {
     const newBatch = await filterNewRecords(batch);
     newCounts[batch.table] += newBatch.records.length;
-    missingPhotoFileCount += listPhotoFileNames(newBatch).filter(name => !backup.fileNames.has(name)).length;
+    missingPhotoFileCount += selectPhotos(newBatch).filter(photo => !hasPhotoFile(backup, photo)).length;
   });
   return { backup, newCounts, missingPhotoFileCount };
 }
@@ -107,72 +110,65 @@ function adaptToDevice(
   }
 }
 
-/** Returns the file names of the inserted photos. The caller owns the transaction. */
+/** Returns the inserted photos. */
 async function insertNewRecords(
-  { database, fileStore, clock }: ServiceContext,
+  transaction: ServiceContext,
   backup: ExtractedBackup,
   onProgress: ProgressListener,
-): Promise<string[]> {
+): Promise<Photo[]> {
+  const { database, fileStore, clock } = transaction;
   const filterNewRecords = createNewRecordFilter(database);
   const spotNameById = new Map((await listSpots(database)).map(spot => [spot.id, spot.name]));
-  const photoFileNames: string[] = [];
+  const insertedPhotos: Photo[] = [];
   await forEachBackupBatch(fileStore, backup, onProgress, async batch => {
     const newBatch = await filterNewRecords(batch);
     await insertJournalRecords(database, adaptToDevice(newBatch, spotNameById, clock.getTimeZone()));
-    photoFileNames.push(...listPhotoFileNames(newBatch));
+    insertedPhotos.push(...selectPhotos(newBatch));
   });
-  return photoFileNames;
+  return insertedPhotos;
 }
 
 async function movePhotoFiles(
-  fileStore: FileStore,
+  context: ServiceContext,
   backup: ExtractedBackup,
-  fileNames: string[],
+  photos: Photo[],
   onProgress: ProgressListener,
 ): Promise<void> {
-  const addProgress = createProgressCounter(fileNames.length, onProgress);
-  for (const fileName of fileNames) {
-    const targetPath = `${getPhotoDirectory(fileStore)}/${fileName}`;
+  const addProgress = createProgressCounter(photos.length, onProgress);
+  for (const { fileUri } of photos) {
+    const targetPath = resolveDocumentPath(context, fileUri);
     // A file at targetPath is an orphan, possibly incomplete, from an interrupted restore.
-    await fileStore.deletePath(targetPath);
-    await fileStore.moveFile(backup.pathPrefix + fileName, targetPath);
+    await context.fileStore.deletePath(targetPath);
+    await context.fileStore.moveFile(backup.pathPrefix + getFileName(fileUri), targetPath);
     addProgress(1);
   }
 }
 
-async function deleteUnreferencedFiles(
-  { database, fileStore }: ServiceContext,
-  fileNames: string[],
-): Promise<void> {
-  const referencedFileNames = new Set((await listPhotoUris(database)).map(getFileName));
-  for (const fileName of fileNames.filter(name => !referencedFileNames.has(name))) {
-    await fileStore.deletePath(`${getPhotoDirectory(fileStore)}/${fileName}`);
-  }
+async function deleteRolledBackPhotoFiles(context: ServiceContext, photos: Photo[]): Promise<void> {
+  // Batches keep each query below SQLite's parameter limit.
+  for (const batch of splitIntoBatches(photos, RECORDS_PER_FILE))
+    await deleteUnsavedPhotoFiles(context, batch);
 }
 
 /**
  * Adds the records that the phone lacks in one transaction, regardless of the free tier's limits. The photo files
- * are moved before the commit, so an interruption leaves at most orphan files, which the startup sweep deletes.
+ * are moved before the commit, so an interruption leaves at most orphan files, which sweepOrphanedPhotos deletes.
  */
 export async function restoreBackup(
   context: ServiceContext,
   { backup }: RestorePreview,
   onProgress: ProgressListener,
 ): Promise<void> {
-  let photoFileNames: string[] = [];
+  let photosToMove: Photo[] = [];
   try {
-    const recoverableFileNames = await listRecoverableFileNames(context, backup);
-    await context.database.transaction().execute(async database => {
-      const newFileNames = await insertNewRecords(
-        { ...context, database },
-        backup,
-        scaleProgress(onProgress, 0, 0.7),
-      );
-      photoFileNames = [...newFileNames.filter(name => backup.fileNames.has(name)), ...recoverableFileNames];
-      await movePhotoFiles(context.fileStore, backup, photoFileNames, scaleProgress(onProgress, 0.7, 1));
+    const recoverablePhotos = await listRecoverablePhotos(context, backup);
+    await runInTransaction(context, async transaction => {
+      const insertedPhotos = await insertNewRecords(transaction, backup, scaleProgress(onProgress, 0, 0.7));
+      photosToMove = [...insertedPhotos.filter(photo => hasPhotoFile(backup, photo)), ...recoverablePhotos];
+      await movePhotoFiles(transaction, backup, photosToMove, scaleProgress(onProgress, 0.7, 1));
     });
   } catch (error) {
-    await deleteUnreferencedFiles(context, photoFileNames).catch(cleanupError =>
+    await deleteRolledBackPhotoFiles(context, photosToMove).catch(cleanupError =>
       console.warn('cannot delete the photo files of a failed restore', cleanupError),
     );
     throw error;

@@ -50,8 +50,8 @@ export function PreferencesSection(): ReactElement {
           title="Count harvests only"
           subtitle={
             isHarvestOnly
-              ? 'A trip is a success only with a harvest.'
-              : 'Seeing your target species also counts as a success.'
+              ? "In Patterns, only a trip with a harvest is a success. Sightings don't count."
+              : 'In Patterns, a harvest or a sighting of your target species is a success.'
           }
           isOn={isHarvestOnly}
           onChange={isOn => saveChanges({ successRule: isOn ? 'harvestOnly' : 'harvestOrSighting' })}
