@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { getEarliestOpenStart } from '../domain/trip/tripTimes';
 import type { IsoInstant, Spot, Trip } from '../types/entities';
-import type { SpotSetup } from '../types/readModels';
+import type { SpotLatestTrip } from '../types/readModels';
 import { createTripSearchKey, fromTripRow, toTripRow } from './rowMapping';
 import type { JournalDatabase } from './tables';
 
@@ -55,12 +55,12 @@ export async function listTargetSpecies(database: JournalDatabase): Promise<stri
   return rows.map(row => row.name);
 }
 
-/** Lists the terrain and stand type of the latest trip at each spot. */
-export function listSpotSetups(database: JournalDatabase): Promise<SpotSetup[]> {
+/** Lists the latest trip at each spot. */
+export function listSpotLatestTrips(database: JournalDatabase): Promise<SpotLatestTrip[]> {
   const latestTripIds = sql<string>`(select (select id from trip where spotId = spot.id order by startAt desc limit 1) from spot)`;
   return database
     .selectFrom('trip')
-    .select(['spotId', 'terrain', 'standType'])
+    .select(['spotId', 'startAt', 'timeZone', 'targetSpecies', 'terrain', 'standType'])
     .where('id', 'in', latestTripIds)
     .execute();
 }

@@ -4,7 +4,6 @@ import { pullTripWeather } from '../store/weatherPullSlice';
 import { useAppDispatch, useIsPro } from './storeHooks';
 
 interface WeatherPullControls {
-  isConfigured: boolean;
   canPull: boolean;
   startPull(tripId: string, target: WeatherTarget, options?: { replacesManual: boolean }): void;
 }
@@ -14,7 +13,6 @@ export function useWeatherPull(): WeatherPullControls {
   const isPro = useIsPro();
   const isConfigured = useServiceContext().weatherSource !== null;
   return {
-    isConfigured,
     canPull: isPro && isConfigured,
     startPull: (tripId, target, options = { replacesManual: false }) =>
       dispatch(pullTripWeather({ tripId, target: toWeatherTarget(target), ...options })),

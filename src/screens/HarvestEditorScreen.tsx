@@ -36,7 +36,7 @@ function HarvestForm({ records, navigation, route }: Props & { records: TripReco
       <PhotosField />
       <HarvestMeasurementFields />
       <RecordTimeField name="harvestedAt" trip={trip} timeZone={trip.timeZone} />
-      <PinField pickerTitle="Harvest location" fallbackTrip={trip} />
+      <PinField pickerTitle="Harvest location" origin={trip} isOptional />
       <NotesField placeholder="The story, the shot, the recovery" />
     </EditorLayout>
   );

@@ -42,7 +42,7 @@ function SightingForm({ records, navigation, route }: Props & { records: TripRec
       <RecordTimeField name="seenAt" trip={trip} timeZone={trip.timeZone} />
       <MeasurementFields names={['distanceYd']} />
       <TravelDirectionField />
-      <PinField pickerTitle="Sighting location" fallbackTrip={trip} />
+      <PinField pickerTitle="Sighting location" origin={trip} isOptional />
       <NotesField placeholder="What they were doing, where they came from" />
       <PhotosField />
     </EditorLayout>

@@ -7,6 +7,7 @@ import { NotesField } from '../components/form/NotesField';
 import { PinField } from '../components/location/PinField';
 import { PhotosField } from '../components/photo/PhotosField';
 import { createSignFormValues } from '../domain/fieldRecordFormValues';
+import { createSpotLocation } from '../domain/trip/tripLocation';
 import { signFormSchema } from '../domain/validation/fieldRecordSchemas';
 import { useRecordEditor } from '../hooks/useRecordEditor';
 import type { RootScreenProps } from '../navigation/routeParams';
@@ -30,7 +31,10 @@ function SignForm({ data, navigation, route }: Props & { data: SignEditorData })
     <EditorLayout editor={editor} title={data.record ? 'Edit sign' : 'New sign'} saveLabel="Save sign">
       <SignTypesField />
       <ChoiceField name="freshness" label="Freshness" options={FRESHNESS_LEVELS} />
-      <PinField pickerTitle="Sign location" />
+      <PinField
+        pickerTitle="Sign location"
+        origin={data.trip ?? (data.spot && createSpotLocation(data.spot))}
+      />
       <SignSpotField />
       <SignTimeField trip={data.trip} />
       <NotesField placeholder="Tree size, track direction, what it connects" />

@@ -24,7 +24,7 @@ const SEGMENTS = ['Trips here', 'Sign here'] as const;
 function SpotRecords({ spot }: { spot: SpotWithTripCount }): ReactElement {
   const [segment, setSegment] = useState<(typeof SEGMENTS)[number]>('Trips here');
   const tripsQuery = useListTripsInfiniteQuery({ spotId: spot.id });
-  const signsQuery = useListSignsInfiniteQuery({ spotId: spot.id }, { skip: segment !== 'Sign here' });
+  const signsQuery = useListSignsInfiniteQuery({ spotId: spot.id });
   const header = (
     <VerticalStack gap={12} style={listStyles.row}>
       <SpotOverview spot={spot} />

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { AstroCard } from '../components/astro/AstroCard';
 import { ActionButton } from '../components/common/ActionButton';
 import { DeleteRecordButton } from '../components/common/DeleteRecordButton';
 import { HeroScrollLayout } from '../components/common/HeroScrollLayout';
@@ -12,10 +11,10 @@ import { presentTripRecords } from '../components/fieldRecord/recordPresentation
 import { RecordTimeline } from '../components/fieldRecord/RecordTimeline';
 import { PhotoStrip } from '../components/photo/PhotoStrip';
 import { AddRecordBar } from '../components/trip/AddRecordBar';
+import { TripConditions } from '../components/trip/TripConditions';
 import { DIAGRAM_HEIGHT, TripDetailHeader } from '../components/trip/TripDetailHeader';
 import { TripProgressCard } from '../components/trip/TripProgressCard';
 import { TripSetupCard } from '../components/trip/TripSetupCard';
-import { TripWeatherCard } from '../components/weather/TripWeatherCard';
 import { formatLocationName } from '../domain/geography';
 import { describeTripDeletion } from '../domain/trip/tripDeletion';
 import { isTripInProgress } from '../domain/trip/tripTimes';
@@ -33,8 +32,6 @@ function TripDetailContent({ detail }: { detail: TripDetail }): ReactElement {
   const [deleteTrip] = useDeleteTripMutation();
   const records = presentTripRecords(detail, useUnitSystem());
   const { trip, photos } = detail;
-  const isInProgress = isTripInProgress(trip, now);
-  const tripSpan = { start: trip.startAt, end: trip.endAt ?? (isInProgress ? now : trip.startAt) };
   const editButton = (
     <IconAction
       icon="pencil-outline"
@@ -51,10 +48,9 @@ function TripDetailContent({ detail }: { detail: TripDetail }): ReactElement {
         collapseOffset={DIAGRAM_HEIGHT / 2}
       >
         <TripDetailHeader detail={detail} records={records} now={now} />
-        {isInProgress && <TripProgressCard trip={trip} now={now} />}
+        {isTripInProgress(trip, now) && <TripProgressCard trip={trip} now={now} />}
         <RecordTimeline trip={trip} records={records} />
-        <TripWeatherCard detail={detail} />
-        <AstroCard astro={detail.astro} timeZone={trip.timeZone} markedSpan={tripSpan} />
+        <TripConditions detail={detail} now={now} />
         <TripSetupCard trip={trip} />
         <NotesCard notes={trip.notes} />
         {photos.length > 0 && (

@@ -3,7 +3,7 @@ import { listOwnedPhotos } from '../db/photoRepository';
 import { listTripSightings } from '../db/sightingRepository';
 import { listTripSigns } from '../db/signRepository';
 import { listSpots } from '../db/spotRepository';
-import { findTrip, listLatestTrips, listSpotSetups, listTargetSpecies } from '../db/tripRepository';
+import { findTrip, listLatestTrips, listSpotLatestTrips, listTargetSpecies } from '../db/tripRepository';
 import { findTripWeather, listWeatherPoints } from '../db/weatherRepository';
 import { toZonedDate } from '../domain/time/zonedTime';
 import type { TripDetail, TripEditorData, TripRecords } from '../types/readModels';
@@ -57,7 +57,7 @@ export async function loadTripEditorData(
     templateTrip: templateTripId ? await findTrip(database, templateTripId) : null,
     requestedSpot: spots.find(spot => spot.id === spotId) ?? null,
     spots,
-    spotSetups: await listSpotSetups(database),
+    spotLatestTrips: await listSpotLatestTrips(database),
     latestTrips: await listLatestTrips(database, LATEST_TRIP_COUNT),
     huntedSpecies: await listTargetSpecies(database),
     deviceTimeZone: context.clock.getTimeZone(),

@@ -65,7 +65,10 @@ export interface TripDetail extends TripRecords {
   astro: Astro;
 }
 
-export type SpotSetup = Pick<Trip, 'spotId' | 'terrain' | 'standType'>;
+export type SpotLatestTrip = Pick<
+  Trip,
+  'spotId' | 'startAt' | 'timeZone' | 'targetSpecies' | 'terrain' | 'standType'
+>;
 
 export interface TripEditorData {
   /** Null for a new trip. */
@@ -73,7 +76,7 @@ export interface TripEditorData {
   templateTrip: Trip | null;
   requestedSpot: Spot | null;
   spots: SpotWithTripCount[];
-  spotSetups: SpotSetup[];
+  spotLatestTrips: SpotLatestTrip[];
   /** Newest first. */
   latestTrips: Trip[];
   /** Most recently hunted first. */

@@ -8,7 +8,6 @@ import { AppText } from '../common/AppText';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
-import { LockedFeatureCard } from '../pro/LockedFeatureCard';
 import { DayBar } from './DayBar';
 
 interface Props extends Omit<ComponentProps<typeof DayBar>, 'showsSolunar'> {
@@ -31,59 +30,49 @@ export function AstroCard({ astro, timeZone, markedSpan, periodNotice }: Props):
   const isPro = useIsPro();
   const periods = listSolunarPeriods(astro);
   return (
-    <>
-      <SurfaceCard>
-        <HorizontalStack gap={12}>
-          <MoonDisc moonPhase={astro.moonPhase} size={40} />
-          <HorizontalStack fills wraps gap={4} style={styles.spread}>
-            <VerticalStack>
-              <AppText variant="heading">{astro.phaseName}</AppText>
-              <AppText variant="caption" color="caption">
-                {`${Math.round(astro.illuminationPct)}% illuminated`}
-              </AppText>
+    <SurfaceCard>
+      <HorizontalStack gap={12}>
+        <MoonDisc moonPhase={astro.moonPhase} size={40} />
+        <HorizontalStack fills wraps gap={4} style={styles.spread}>
+          <VerticalStack>
+            <AppText variant="heading">{astro.phaseName}</AppText>
+            <AppText variant="caption" color="caption">
+              {`${Math.round(astro.illuminationPct)}% illuminated`}
+            </AppText>
+          </VerticalStack>
+          {astro.polarState ? (
+            <AppText variant="captionStrong">{POLAR_LABELS[astro.polarState]}</AppText>
+          ) : (
+            <VerticalStack gap={2}>
+              <LabelledTime
+                label="Sunrise"
+                time={astro.sunrise && formatZonedTime(astro.sunrise, timeZone)}
+              />
+              <LabelledTime label="Sunset" time={astro.sunset && formatZonedTime(astro.sunset, timeZone)} />
             </VerticalStack>
-            {astro.polarState ? (
-              <AppText variant="captionStrong">{POLAR_LABELS[astro.polarState]}</AppText>
-            ) : (
-              <VerticalStack gap={2}>
-                <LabelledTime
-                  label="Sunrise"
-                  time={astro.sunrise && formatZonedTime(astro.sunrise, timeZone)}
-                />
-                <LabelledTime label="Sunset" time={astro.sunset && formatZonedTime(astro.sunset, timeZone)} />
-              </VerticalStack>
-            )}
-          </HorizontalStack>
+          )}
         </HorizontalStack>
-        <DayBar astro={astro} timeZone={timeZone} markedSpan={markedSpan} showsSolunar={isPro} />
-        {isPro && periodNotice !== undefined && (
-          <HorizontalStack>
-            <TintedBadge icon="clock-outline" color="primary" label={periodNotice} />
-          </HorizontalStack>
-        )}
-        {isPro && (
-          <HorizontalStack wraps gap={2} style={[styles.spread, styles.periods]}>
-            {['Major', 'Minor'].map(kind => (
-              <VerticalStack key={kind} gap={2}>
-                {periods
-                  .filter(period => period.kind === kind)
-                  .map(({ start, end }) => (
-                    <LabelledTime key={start} label={kind} time={formatTimeSpan(start, end, timeZone)} />
-                  ))}
-              </VerticalStack>
-            ))}
-          </HorizontalStack>
-        )}
-      </SurfaceCard>
-      {!isPro && (
-        <LockedFeatureCard
-          feature="solunar"
-          icon="moon-waxing-crescent"
-          title="Solunar periods"
-          description="The day's major and minor feeding windows."
-        />
+      </HorizontalStack>
+      <DayBar astro={astro} timeZone={timeZone} markedSpan={markedSpan} showsSolunar={isPro} />
+      {isPro && periodNotice !== undefined && (
+        <HorizontalStack>
+          <TintedBadge icon="clock-outline" color="primary" label={periodNotice} />
+        </HorizontalStack>
       )}
-    </>
+      {isPro && (
+        <HorizontalStack wraps gap={2} style={[styles.spread, styles.periods]}>
+          {['Major', 'Minor'].map(kind => (
+            <VerticalStack key={kind} gap={2}>
+              {periods
+                .filter(period => period.kind === kind)
+                .map(({ start, end }) => (
+                  <LabelledTime key={start} label={kind} time={formatTimeSpan(start, end, timeZone)} />
+                ))}
+            </VerticalStack>
+          ))}
+        </HorizontalStack>
+      )}
+    </SurfaceCard>
   );
 }
 

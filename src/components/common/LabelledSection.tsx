@@ -20,7 +20,7 @@ export function LabelledSection({ label, action, children }: Props): ReactElemen
           {label}
         </AppText>
         {action && (
-          <PressTarget onPress={() => action.onPress()} hitSlop={{ top: 8 }} style={styles.action}>
+          <PressTarget onPress={() => action.onPress()} style={styles.action}>
             <AppText variant="bodyStrong" color="primary">
               {action.label}
             </AppText>
@@ -37,5 +37,5 @@ const styles = StyleSheet.create({
   sectionWithAction: { marginTop: -12 },
   header: { alignItems: 'flex-end' },
   label: { flex: 1, paddingTop: 4, paddingBottom: 8 },
-  action: { minHeight: MIN_TARGET_SIZE - 8, justifyContent: 'flex-end', paddingLeft: 24, paddingBottom: 7 },
+  action: { minHeight: MIN_TARGET_SIZE, justifyContent: 'flex-end', paddingLeft: 24, paddingBottom: 7 },
 });

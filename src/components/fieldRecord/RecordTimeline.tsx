@@ -70,7 +70,7 @@ export function RecordTimeline({
       {records.length === 0 && (
         <ListRow
           title="Nothing logged yet"
-          subtitle="Add what you see, take or find with the buttons below."
+          subtitle="Add what you see, take or find below."
           leading={<IconDisc icon="binoculars" color="sighting" size={36} />}
         />
       )}

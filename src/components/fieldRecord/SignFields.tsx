@@ -63,9 +63,7 @@ export function SignSpotField(): ReactNode {
   }
 
   const spotName = spots.find(({ id }) => id === spotId)?.name;
-  const hint = getValues('tripId')
-    ? 'Sign kept with a spot stays if the trip is deleted'
-    : 'Shows on the page of that spot';
+  const hint = getValues('tripId') ? 'Stays even if the trip is deleted' : "Shows on that spot's page";
   return (
     <SurfaceCard isFlush>
       <ListRow

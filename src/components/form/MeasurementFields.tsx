@@ -6,8 +6,9 @@ import { DISPLAY_UNITS, isMeasuredInInches } from '../../domain/units/unitDefini
 import { MEASUREMENT_RULES, type MeasurementName } from '../../domain/validation/measurementRules';
 import { formatMeasurementInput } from '../../domain/validation/measurementSchema';
 import { useUnitSystem } from '../../hooks/storeHooks';
+import { FIXED_LAYOUT_FONT_SCALE, MIN_TARGET_SIZE, palette } from '../../theme';
 import { AppText } from '../common/AppText';
-import { IconAction } from '../common/IconAction';
+import { PressTarget } from '../common/PressTarget';
 import { EighthsSheet } from './EighthsSheet';
 import { TextField } from './TextField';
 
@@ -15,6 +16,24 @@ interface Props {
   names: readonly MeasurementName[];
   /** The path of the object that holds the fields, with its trailing period. */
   pathPrefix?: string;
+}
+
+function AccessoryKey({
+  text,
+  label,
+  onPress,
+}: {
+  text: string;
+  label: string;
+  onPress(): void;
+}): ReactElement {
+  return (
+    <PressTarget aria-label={label} onPress={onPress} style={styles.accessoryKey}>
+      <AppText variant="bodyStrong" color="primary" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+        {text}
+      </AppText>
+    </PressTarget>
+  );
 }
 
 function MeasurementField({ name, path }: { name: MeasurementName; path: string }): ReactElement {
@@ -31,24 +50,19 @@ function MeasurementField({ name, path }: { name: MeasurementName; path: string 
 
   const trailing = (
     <>
-      <AppText aria-hidden color="caption" style={!offersEighths && !offersMinus && styles.lastSymbol}>
+      <AppText
+        aria-hidden
+        color="caption"
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
+        style={styles.symbol}
+      >
         {symbol}
       </AppText>
       {offersEighths && (
-        <IconAction
-          icon="fraction-one-half"
-          label={`Eighths for ${label}`}
-          color="primary"
-          onPress={() => setIsChoosingEighths(true)}
-        />
+        <AccessoryKey text="x/8" label={`Eighths for ${label}`} onPress={() => setIsChoosingEighths(true)} />
       )}
       {offersMinus && (
-        <IconAction
-          icon="plus-minus-variant"
-          label="Above or below zero"
-          color="primary"
-          onPress={() => setText(toggleMinusSign(text))}
-        />
+        <AccessoryKey text="+/−" label="Above or below zero" onPress={() => setText(toggleMinusSign(text))} />
       )}
     </>
   );
@@ -88,6 +102,13 @@ export function MeasurementFields({ names, pathPrefix = '' }: Props): ReactEleme
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 12, marginHorizontal: -4 },
-  cell: { flexBasis: '50%', flexGrow: 1, minWidth: 132, paddingHorizontal: 4 },
-  lastSymbol: { paddingRight: 12 },
+  cell: { flexBasis: '50%', flexGrow: 1, minWidth: 160, paddingHorizontal: 4 },
+  symbol: { marginLeft: -8, paddingRight: 8 },
+  accessoryKey: {
+    width: MIN_TARGET_SIZE,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: palette.surfaceVariant,
+  },
 });

@@ -53,6 +53,7 @@ export function TextField({
 
 const styles = StyleSheet.create({
   box: {
+    overflow: 'hidden',
     flexDirection: 'row',
     alignItems: 'center',
     borderRadius: radii.field,

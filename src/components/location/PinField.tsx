@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { useEditorControls } from '../../context/EditorContext';
-import { formatLatLon, formatLocationName } from '../../domain/geography';
+import { formatLatLon, formatLocationName, measureDistanceMeters } from '../../domain/geography';
 import { describeFixAccuracy, describePinOffset } from '../../domain/locationLabels';
 import { useUnitSystem } from '../../hooks/storeHooks';
-import type { Coordinates, Trip } from '../../types/entities';
+import type { Coordinates } from '../../types/entities';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { LabelledSection } from '../common/LabelledSection';
 import { FieldError } from '../form/FieldError';
@@ -13,11 +13,13 @@ import { LocationSummaryCard, type LocationSummary } from './LocationSummaryCard
 
 interface Props {
   pickerTitle: string;
-  /** Makes the pin optional: without one, the record is at this trip's location. */
-  fallbackTrip?: Trip;
+  /** The trip or spot that the pin is described from. */
+  origin?: (Coordinates & { locationName: string | null }) | null;
+  /** Without a pin, an optional field's record is at `origin`. */
+  isOptional?: boolean;
 }
 
-export function PinField({ pickerTitle, fallbackTrip }: Props): ReactElement {
+export function PinField({ pickerTitle, origin, isOptional }: Props): ReactElement {
   const { field, fieldState } = useController<{ pin: Coordinates | null }, 'pin'>({ name: 'pin' });
   const { hereRequest } = useEditorControls();
   const units = useUnitSystem();
@@ -29,7 +31,7 @@ export function PinField({ pickerTitle, fallbackTrip }: Props): ReactElement {
   }
 
   function describePin(point: Coordinates): string {
-    if (fallbackTrip) return describePinOffset(fallbackTrip, point, units);
+    if (origin) return describePinOffset(origin, point, units);
     const { fix } = hereRequest;
     return fix?.lat === point.lat && fix.lon === point.lon
       ? describeFixAccuracy(fix.accuracyMeters, units)
@@ -37,14 +39,14 @@ export function PinField({ pickerTitle, fallbackTrip }: Props): ReactElement {
   }
 
   function summarizeLocation(): LocationSummary | null {
-    if (pin) return { icon: 'map-marker', title: formatLatLon(pin), description: describePin(pin) };
-    return fallbackTrip
-      ? {
-          icon: 'map-marker-star',
-          title: formatLocationName(fallbackTrip),
-          description: "The trip's location",
-        }
-      : null;
+    if (origin && (!pin || measureDistanceMeters(origin, pin) === 0)) {
+      return {
+        icon: 'map-marker-star',
+        title: formatLocationName(origin),
+        description: 'For its own pin, tap Here or Map',
+      };
+    }
+    return pin && { icon: 'map-marker', title: formatLatLon(pin), description: describePin(pin) };
   }
 
   return (
@@ -52,12 +54,12 @@ export function PinField({ pickerTitle, fallbackTrip }: Props): ReactElement {
       <LocationSummaryCard summary={summarizeLocation()} isLocating={hereRequest.status === 'locating'} />
       <LocationSources
         pickerTitle={pickerTitle}
-        pickerCenter={pin ?? fallbackTrip ?? null}
+        pickerCenter={pin ?? origin ?? null}
         hereStatus={hereRequest.status}
         onHere={() => hereRequest.locateHere(setPin)}
         onPick={setPin}
       >
-        {pin && fallbackTrip && (
+        {pin && isOptional && (
           <ChoiceChip label="Remove pin" icon="map-marker-off-outline" onPress={() => setPin(null)} />
         )}
       </LocationSources>

@@ -1,42 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { formatLatLon } from '../../domain/geography';
-import { formatCountedNoun } from '../../domain/text';
-import { useListSpotsQuery } from '../../store/spotEndpoints';
+import { useListSpotLatestTripsQuery, useListSpotsQuery } from '../../store/spotEndpoints';
 import type { SpotWithTripCount } from '../../types/readModels';
 import { FloatingAddButton } from '../common/FloatingAddButton';
-import { IconDisc } from '../common/IconDisc';
-import { ListRow } from '../common/ListRow';
 import { MessageState } from '../common/MessageState';
 import { listStyles } from '../common/PagedList';
 import { QueryContent } from '../common/QueryContent';
-import { SurfaceCard } from '../common/SurfaceCard';
-import { TintedBadge } from '../common/TintedBadge';
+import { SpotListCard } from './SpotListCard';
 
 export function SpotList(): ReactElement {
   const navigation = useNavigation();
   const addSpot = (): void => navigation.navigate('SpotEditor', {});
+  const { data: latestTrips = [] } = useListSpotLatestTripsQuery();
 
   function renderSpot({ item: spot }: { item: SpotWithTripCount }): ReactElement {
-    const tripCountLabel = formatCountedNoun(spot.tripCount, 'trip');
-    return (
-      <View style={listStyles.row}>
-        <SurfaceCard isFlush>
-          <ListRow
-            aria-label={`${spot.name}, ${tripCountLabel}`}
-            title={spot.name}
-            subtitle={formatLatLon(spot)}
-            leading={<IconDisc icon={{ game: 'watchtower' }} size={52} />}
-            trailing={
-              <TintedBadge label={tripCountLabel} color={spot.tripCount > 0 ? 'secondary' : 'sign'} />
-            }
-            onPress={() => navigation.navigate('SpotDetail', { spotId: spot.id })}
-          />
-        </SurfaceCard>
-      </View>
-    );
+    return <SpotListCard spot={spot} latestTrip={latestTrips.find(({ spotId }) => spotId === spot.id)} />;
   }
 
   const emptyState = (

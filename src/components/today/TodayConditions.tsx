@@ -12,6 +12,7 @@ import type { TodayLocation } from '../../hooks/useTodayLocation';
 import { palette } from '../../theme';
 import { ScrollContent } from '../common/ScrollContent';
 import { PredictorSection } from '../predictor/PredictorSection';
+import { LockedConditionsCards } from '../pro/LockedConditionsCards';
 import { CurrentWeatherCard } from '../weather/CurrentWeatherCard';
 import { TodayAstroCard } from './TodayAstroCard';
 
@@ -57,6 +58,7 @@ export function TodayConditions({
       <PredictorSection observedConditions={observedConditions}>
         <CurrentWeatherCard weather={weather} timeZone={timeZone} now={now} />
         <TodayAstroCard location={location} timeZone={timeZone} now={now} />
+        <LockedConditionsCards />
       </PredictorSection>
     </ScrollContent>
   );

@@ -1,6 +1,7 @@
 import { useId, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Defs, Path, RadialGradient, Stop } from 'react-native-svg';
+import { STAND_TYPE_ICONS } from '../../data/standIcons';
 import { getPolarOffset } from '../../domain/arithmetic';
 import { layOutStandDiagram } from '../../domain/trip/standDiagramLayout';
 import { DISPLAY_UNITS } from '../../domain/units/unitDefinitions';
@@ -8,8 +9,7 @@ import { toBearingDeg } from '../../domain/wind';
 import { useUnitSystem } from '../../hooks/storeHooks';
 import { palette } from '../../theme';
 import type { Trip } from '../../types/entities';
-import type { StandType, WindDirection } from '../../types/enums';
-import type { IconSource } from '../common/AppIcon';
+import type { WindDirection } from '../../types/enums';
 import { AppText } from '../common/AppText';
 import { IconDisc } from '../common/IconDisc';
 import type { RecordPresentation } from '../fieldRecord/recordPresentation';
@@ -28,17 +28,6 @@ const CONE_HALF_ANGLE_DEG = 17;
 const STAND_SIZE = 34;
 const PIN_SIZE = 24;
 const MAX_PIN_COUNT = 8;
-
-const STAND_ICONS: Partial<Record<StandType, IconSource>> = {
-  ladder: { game: 'ladder' },
-  'hang-on': { game: 'pine-tree' },
-  climber: { game: 'pine-tree' },
-  saddle: { game: 'pine-tree' },
-  'ground blind': { game: 'camping-tent' },
-  'box blind': { game: 'watchtower' },
-  'still hunt': { game: 'boot-prints' },
-  'spot and stalk': { game: 'boot-prints' },
-};
 
 function createConePath(windFromDeg: number): string {
   const left = getPolarOffset(windFromDeg + 180 - CONE_HALF_ANGLE_DEG, CONE_LENGTH);
@@ -101,7 +90,7 @@ export function StandDiagram({ trip, windDir, records }: Props): ReactElement {
         );
       })}
       <IconDisc
-        icon={(trip.standType && STAND_ICONS[trip.standType]) ?? 'map-marker'}
+        icon={trip.standType ? { game: STAND_TYPE_ICONS[trip.standType] } : 'map-marker'}
         size={STAND_SIZE}
         isSolid
       />

@@ -79,7 +79,7 @@ export function WhereSection({ data }: { data: TripEditorData }): ReactElement {
           ))}
       </LocationSources>
       <FieldError message={errors.location?.message} />
-      {location?.spotId === null && <LocationNameFields />}
+      {!location?.spotId && <LocationNameFields />}
       {isSpotSheetOpen && (
         <OptionSheet
           title="Spots"

@@ -10,7 +10,6 @@ import { WeatherTimelineChart } from '../charts/WeatherTimelineChart';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { LockedFeatureCard } from '../pro/LockedFeatureCard';
 import { WeatherReadings } from './WeatherReadings';
 import { WeatherStatusRow } from './WeatherStatusRow';
 
@@ -26,43 +25,33 @@ export function CurrentWeatherCard({ weather, timeZone, now }: Props): ReactElem
   const canRetry = failureCode !== null && failureCode !== 'notConfigured';
   const hasTimeline = report?.points.some(point => point.time >= now);
   return (
-    <>
-      <SurfaceCard>
-        {!report && failureCode === null && <WeatherStatusRow isBusy title="Getting the weather…" />}
-        {!report && failureCode !== null && (
-          <WeatherStatusRow
-            title="Weather unavailable"
-            description={`${describeWeatherFailure(failureCode)} Sun and moon times need no signal.`}
-          />
-        )}
-        {report && <WeatherReadings observation={toWeatherObservation(report)} />}
-        {report && isPro && hasTimeline && (
-          <WeatherTimelineChart points={report.points} timeZone={timeZone} markerAt={now} markerLabel="Now" />
-        )}
-        {report && failureCode !== null && (
-          <NoticeBanner
-            icon="history"
-            message={`${describeWeatherFailure(failureCode)} This reading is ${formatDurationMs(getElapsedMs(report.observedAt, now))} old.`}
-          />
-        )}
-        {canRetry && (
-          <ActionButton
-            variant="secondary"
-            label="Retry"
-            icon="refresh"
-            isBusy={isFetching}
-            onPress={refreshWeather}
-          />
-        )}
-      </SurfaceCard>
-      {!isPro && failureCode !== 'notConfigured' && (
-        <LockedFeatureCard
-          feature="weather"
-          icon="chart-bell-curve-cumulative"
-          title="Weather timeline"
-          description="24 hours of pressure and wind, to catch the front."
+    <SurfaceCard>
+      {!report && failureCode === null && <WeatherStatusRow isBusy title="Getting the weather…" />}
+      {!report && failureCode !== null && (
+        <WeatherStatusRow
+          title="Weather unavailable"
+          description={`${describeWeatherFailure(failureCode)} Sun and moon times need no signal.`}
         />
       )}
-    </>
+      {report && <WeatherReadings observation={toWeatherObservation(report)} />}
+      {report && isPro && hasTimeline && (
+        <WeatherTimelineChart points={report.points} timeZone={timeZone} markerAt={now} markerLabel="Now" />
+      )}
+      {report && failureCode !== null && (
+        <NoticeBanner
+          icon="history"
+          message={`${describeWeatherFailure(failureCode)} This reading is ${formatDurationMs(getElapsedMs(report.observedAt, now))} old.`}
+        />
+      )}
+      {canRetry && (
+        <ActionButton
+          variant="secondary"
+          label="Retry"
+          icon="refresh"
+          isBusy={isFetching}
+          onPress={refreshWeather}
+        />
+      )}
+    </SurfaceCard>
   );
 }

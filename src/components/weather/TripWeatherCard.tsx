@@ -4,11 +4,9 @@ import { StyleSheet } from 'react-native';
 import { capitalizeFirst, joinDetails } from '../../domain/text';
 import { formatZonedDay, formatZonedTime } from '../../domain/time/timeLabels';
 import { describeWeatherFailure, WEATHER_UNAVAILABLE_TEXT } from '../../domain/weather/weatherLabels';
-import { useAppSelector, useIsPro } from '../../hooks/storeHooks';
+import { useAppSelector } from '../../hooks/storeHooks';
 import { useWeatherPull } from '../../hooks/useWeatherPull';
 import type { Trip, Weather } from '../../types/entities';
-import type { TripDetail } from '../../types/readModels';
-import { WeatherTimelineChart } from '../charts/WeatherTimelineChart';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
@@ -16,7 +14,6 @@ import { NoticeBanner } from '../common/NoticeBanner';
 import { HorizontalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
-import { LockedFeatureCard } from '../pro/LockedFeatureCard';
 import { WeatherReadings } from './WeatherReadings';
 import { WeatherStatusRow } from './WeatherStatusRow';
 
@@ -49,14 +46,9 @@ function SourceBadge({ weather }: { weather: Weather }): ReactElement {
   );
 }
 
-export function TripWeatherCard({
-  detail: { trip, weather, weatherPoints },
-}: {
-  detail: TripDetail;
-}): ReactElement {
+export function TripWeatherCard({ trip, weather }: { trip: Trip; weather: Weather | null }): ReactElement {
   const navigation = useNavigation();
-  const isPro = useIsPro();
-  const { isConfigured, canPull, startPull } = useWeatherPull();
+  const { canPull, startPull } = useWeatherPull();
   const { isPending = false, failureCode } = useAppSelector(state => state.weatherPulls[trip.id]) ?? {};
   const [isConfirmingReplace, setIsConfirmingReplace] = useState(false);
   const isManual = weather?.source === 'manual';
@@ -85,14 +77,7 @@ export function TripWeatherCard({
     <>
       <SurfaceCard title="Weather" accessory={weather && <SourceBadge weather={weather} />}>
         {renderReadings()}
-        {isPro && weatherPoints.length > 0 && !weather?.isOutdated && (
-          <WeatherTimelineChart
-            points={weatherPoints}
-            timeZone={trip.timeZone}
-            markerAt={trip.startAt}
-            markerLabel="Start"
-          />
-        )}
+
         {weather && failureCode !== undefined && (
           <NoticeBanner icon="cloud-off-outline" message={`Weather unavailable. ${failureDescription}`} />
         )}
@@ -120,15 +105,7 @@ export function TripWeatherCard({
           </HorizontalStack>
         )}
       </SurfaceCard>
-      {!isPro && isConfigured && (
-        <LockedFeatureCard
-          feature="weather"
-          icon="chart-bell-curve-cumulative"
-          title="Auto weather"
-          description="Filled in for you, with a pressure and wind timeline."
-          onUpgraded={weather ? undefined : retryPull}
-        />
-      )}
+
       {isConfirmingReplace && (
         <ConfirmationSheet
           title="Replace your weather?"

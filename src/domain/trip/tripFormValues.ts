@@ -107,11 +107,11 @@ function computeSpanAtLocation(
 export function computeLocationChanges(
   values: TripFormValues,
   location: TripLocation | null,
-  { spotSetups, deviceTimeZone }: TripEditorData,
+  { spotLatestTrips, deviceTimeZone }: TripEditorData,
   now: IsoInstant,
 ): Partial<TripFormValues> {
   const timeZone = location ? findTimeZone(location, deviceTimeZone) : deviceTimeZone;
-  const setup = spotSetups.find(({ spotId }) => spotId === location?.spotId);
+  const setup = spotLatestTrips.find(({ spotId }) => spotId === location?.spotId);
   // A name that the hunter typed survives a corrected pin.
   const keepsTypedName =
     !location?.locationName && values.locationName !== (values.location?.locationName ?? '');
