@@ -15,7 +15,7 @@ const ESM_PACKAGE_PREFIXES = [
   'immer',
   'kysely',
   'react-error-boundary',
-  'geolib',
+  'clipper2-ts',
 ];
 
 const sharedConfig = {
