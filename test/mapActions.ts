@@ -1,4 +1,4 @@
-import { fireEventAsync, screen, userEvent } from '@testing-library/react-native';
+import { fireEventAsync, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { pressButton } from './screenActions';
 
 /** Returns the topmost FakeMapHost: the picker's while one is open. */
@@ -32,6 +32,10 @@ export function pressMapPins(...records) {
 /** Returns `fieldName` (`pins`, `options` or `target`) of the latest message to the page that has it. */
 export async function getLatestMapValue(fieldName) {
   return (await findMapHost()).props.receivedMessages.findLast(message => fieldName in message)[fieldName];
+}
+
+export function expectMapValue(fieldName, expectedValue) {
+  return waitFor(async () => expect(await getLatestMapValue(fieldName)).toMatchObject(expectedValue));
 }
 
 export function panMapTo(center) {

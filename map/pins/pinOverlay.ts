@@ -116,7 +116,10 @@ export function createPinOverlay(map: MapLibreMap): PinOverlay {
   }
 
   function describeVisiblePins(): string {
-    const descriptions = map.queryRenderedFeatures({ layers: PIN_ICON_LAYER_IDS }).map(describeFeature);
+    const descriptions = map
+      .queryRenderedFeatures({ layers: PIN_ICON_LAYER_IDS })
+      .map(describeFeature)
+      .sort();
     return descriptions.length > 0 ? `Map showing ${descriptions.join('; ')}` : 'Map with no pins in view';
   }
 

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useEffect, useMemo, useState } from 'react';
-import { chooseOpeningTarget, createPropertyTarget, createStandTarget } from '../domain/map/cameraTargets';
+import { chooseOpeningTarget, createAreaTarget, createStandTarget } from '../domain/map/cameraTargets';
 import type { JournalPin } from '../domain/map/journalPins';
 import type { MapDisplayOptions, PageMessage, PinKind } from '../domain/map/mapMessages';
 import type { MapWind } from '../domain/map/mapWind';
@@ -116,7 +116,7 @@ export function useJournalMap(
 
   function dropPinAt(point: Coordinates): void {
     changeSelection({ point, pinIds: [] });
-    moveCamera(createPropertyTarget(point));
+    moveCamera(createAreaTarget(point));
   }
 
   return {

@@ -2,6 +2,7 @@ import { useMemo, useState } from 'react';
 import { findNearestWithin, measureDistanceMeters } from '../domain/geography';
 import {
   chooseOpeningTarget,
+  createAreaTarget,
   createPropertyTarget,
   createStandTarget,
   NORTH_AMERICA_TARGET,
@@ -38,7 +39,7 @@ export function useLocationPicker(
 ): LocationPickerState {
   const units = useUnitSystem();
   const entry = useCoordinateEntry();
-  const position = useMapPosition(goToCoordinates);
+  const position = useMapPosition(goToPosition);
   const [chosenLocation, setChosenLocation] = useState<PickedLocation | null>(null);
   const pins = useMemo(() => spots.map(createSpotPin), [spots]);
   const knownPoint = initialCoordinates ?? spots[0];
@@ -67,7 +68,12 @@ export function useLocationPicker(
 
   function goToCoordinates(coordinates: Coordinates): void {
     chooseLocation(toPickedLocation(coordinates));
-    bridge.moveCamera(createStandTarget(coordinates));
+    bridge.moveCamera(createAreaTarget(coordinates));
+  }
+
+  function goToPosition(fix: Coordinates): void {
+    chooseLocation(toPickedLocation(fix));
+    bridge.moveCamera(createStandTarget(fix));
   }
 
   function selectSpot(spotId: string | undefined): void {

@@ -9,9 +9,9 @@ import { WIND_DIRECTIONS, type UnitSystem, type WindDirection } from '../../type
 import { ActionButton } from '../common/ActionButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { SingleChoiceChips } from '../common/ChipGroups';
 import { ModalSheet } from '../common/ModalSheet';
 import { PressTarget } from '../common/PressTarget';
+import { CompassPicker } from '../form/CompassPicker';
 import { FLOATING_STYLE } from './floatingStyle';
 
 interface Props {
@@ -64,13 +64,13 @@ export function MapWindControl({ wind, manualWindDir, onChange }: Props): ReactE
         )}
       </PressTarget>
       {isOpen && (
-        <ModalSheet title="Wind from" onDismiss={() => setIsOpen(false)}>
-          <AppText color="onSurfaceVariant">The gold cone shows which way your scent blows.</AppText>
-          <SingleChoiceChips<WindDirection>
+        <ModalSheet title="Wind" onDismiss={() => setIsOpen(false)}>
+          <CompassPicker
             label="Wind from"
             options={WIND_DIRECTIONS}
             value={wind?.windDir ?? null}
-            onSelect={selectWindDir}
+            hint="The gold cone shows which way your scent blows."
+            onChange={selectWindDir}
           />
           {manualWindDir && (
             <ActionButton variant="secondary" label="Clear my wind" onPress={() => selectWindDir(null)} />

@@ -4,8 +4,8 @@ import type { CameraTarget } from './mapMessages';
 
 /** About 350 yd across a phone at mid-latitudes. */
 const STAND_ZOOM = 16;
-/** About a mile across, which includes the neighbouring spots. */
-const PROPERTY_ZOOM = 13.6;
+/** About 700 yd across. */
+const PROPERTY_ZOOM = 15;
 /** About 13 mi across, which is wide enough to include a town or a road. */
 const AREA_ZOOM = 10;
 
@@ -19,7 +19,7 @@ export function createPropertyTarget({ lat, lon }: Coordinates): CameraTarget {
   return { center: { lat, lon }, zoom: PROPERTY_ZOOM };
 }
 
-function createAreaTarget({ lat, lon }: Coordinates): CameraTarget {
+export function createAreaTarget({ lat, lon }: Coordinates): CameraTarget {
   return { center: { lat, lon }, zoom: AREA_ZOOM };
 }
 
