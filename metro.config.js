@@ -1,3 +1,7 @@
-const { getDefaultConfig } = require('@react-native/metro-config');
+const path = require('node:path');
+const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
 
-module.exports = getDefaultConfig(__dirname);
+module.exports = mergeConfig(getDefaultConfig(__dirname), {
+  // Every release build resets its cache. The default directory is shared with `npm run dev`, which may be running.
+  cacheStores: ({ FileStore }) => [new FileStore({ root: path.join(__dirname, 'build/metro-cache') })],
+});
