@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import { nameSchema, speciesSchema } from '../src/domain/validation/fieldSchemas';
 import { MEASUREMENT_RULES } from '../src/domain/validation/measurementRules';
 import * as enums from '../src/types/enums';
 
@@ -6,17 +7,15 @@ const createOptional = arbitrary => fc.option(arbitrary, { freq: 3 });
 const createOptionalEnum = values => createOptional(fc.constantFrom(...values));
 const createList = (fields, minLength = 0) => fc.array(fc.record(fields), { minLength, maxLength: 4 });
 
-function createMeasurementFields(...names) {
+function createMeasurement({ quantity, minimum: min, maximum: max }) {
+  return createOptional(
+    quantity === 'count' ? fc.integer({ min, max }) : fc.double({ min, max, noNaN: true }),
+  );
+}
+
+function createMeasurementFields(...fieldNames) {
   return Object.fromEntries(
-    names.map(name => {
-      const { quantity, minimum: min, maximum: max } = MEASUREMENT_RULES[name];
-      return [
-        name,
-        createOptional(
-          quantity === 'count' ? fc.integer({ min, max }) : fc.double({ min, max, noNaN: true }),
-        ),
-      ];
-    }),
+    fieldNames.map(fieldName => [fieldName, createMeasurement(MEASUREMENT_RULES[fieldName])]),
   );
 }
 
@@ -25,6 +24,9 @@ const character = fc.oneof(
   fc.string({ unit: 'grapheme-composite', minLength: 1, maxLength: 1 }),
 );
 const text = fc.string({ unit: character, minLength: 1, maxLength: 60 });
+const createAcceptedText = schema => text.map(value => schema.safeParse(value).data).filter(Boolean);
+const name = createAcceptedText(nameSchema);
+const species = createAcceptedText(speciesSchema);
 const notes = createOptional(text);
 const instant = fc
   .date({ min: new Date('1950-01-01'), max: new Date('2100-01-01'), noInvalidDate: true })
@@ -39,7 +41,7 @@ const weatherFields = {
   windDirDeg: createOptional(fc.integer({ min: 0, max: 360 })),
 };
 const animalFields = {
-  species: text,
+  species,
   animalClass: fc.constantFrom(...enums.ANIMAL_CLASSES),
   count: fc.integer({ min: 1, max: MEASUREMENT_RULES.count.maximum }),
   pin: fc.oneof(fc.record(coordinates), fc.constant({ lat: null, lon: null })),
@@ -47,16 +49,16 @@ const animalFields = {
 };
 
 const unlinkedRecords = fc.record({
-  spot: createList({ name: text, ...coordinates, notes }),
+  spot: createList({ name, ...coordinates, notes }),
   trip: createList(
     {
       startAt: instant,
       endAt: instant,
       timeZone,
       ...coordinates,
-      locationName: createOptional(text),
+      locationName: createOptional(name),
       method: createOptionalEnum(enums.HUNTING_METHODS),
-      targetSpecies: text,
+      targetSpecies: species,
       terrain: createOptionalEnum(enums.TERRAINS),
       standType: createOptionalEnum(enums.STAND_TYPES),
       visibility: createOptionalEnum(enums.VISIBILITIES),

@@ -9,9 +9,8 @@ import { toServiceFailure } from '../../services/ServiceError';
 
 /** Returns "trip-1.json", or "“lat” in record 3 of trip-1.json". */
 function formatErrorLocation({ fileName, recordIndex, fieldName }: BackupErrorLocation): string {
-  if (recordIndex === undefined) return fileName;
-  const recordLabel = `record ${recordIndex + 1} of ${fileName}`;
-  return fieldName ? `“${fieldName}” in ${recordLabel}` : recordLabel;
+  const containerLabel = recordIndex === undefined ? fileName : `record ${recordIndex + 1} of ${fileName}`;
+  return fieldName ? `“${fieldName}” in ${containerLabel}` : containerLabel;
 }
 
 function describeBackupError({ code, location }: BackupError): string {
@@ -37,8 +36,7 @@ function describeBackupError({ code, location }: BackupError): string {
       return `The backup's ${locationLabel} is over the ${MAX_JSON_FILE_MEGABYTES} MB limit.`;
     case 'missingFile':
       return `That backup is incomplete: ${locationLabel} is missing.`;
-    case 'invalidFile':
-    case 'invalidRecord':
+    case 'invalidContent':
       return `That backup is damaged: ${locationLabel} isn't valid.`;
   }
 }

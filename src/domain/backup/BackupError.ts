@@ -9,8 +9,7 @@ export type BackupErrorCode =
   | 'archiveTooLarge'
   | 'fileTooLarge'
   | 'missingFile'
-  | 'invalidFile'
-  | 'invalidRecord';
+  | 'invalidContent';
 
 /** The position of a defect inside a backup. */
 export interface BackupErrorLocation {

@@ -30,7 +30,7 @@ export function createKeyValidator(): (batch: RecordBatch, fileName: string) => 
   return ({ table, records }, fileName) => {
     records.forEach((record, recordIndex) => {
       const createError = (fieldName: string, message: string): BackupError =>
-        new BackupError('invalidRecord', message, { fileName, recordIndex, fieldName });
+        new BackupError('invalidContent', message, { fileName, recordIndex, fieldName });
       for (const [fieldName, key] of listForeignKeys(record)) {
         if (!definedKeys.has(key)) throw createError(fieldName, `no record has ${key}`);
       }

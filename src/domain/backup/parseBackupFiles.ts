@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { ENTITY_TABLES } from '../../types/entities';
-import type { RecordBatch } from '../../types/journalTransfer';
+import type { JournalRecord, RecordBatch } from '../../types/journalTransfer';
 import { parseJsonText } from '../validation/parseJsonText';
-import { BackupError } from './BackupError';
+import { BackupError, type BackupErrorLocation } from './BackupError';
 import {
   BACKUP_VERSION,
   MANIFEST_FILE_NAME,
@@ -26,12 +26,21 @@ const manifestSchema = versionSchema.extend({
   ),
 });
 
+/** The error adds the first invalid field to `location`. */
+function validateValue<Value>(
+  value: unknown,
+  schema: z.ZodType<Value>,
+  location: BackupErrorLocation,
+): Value {
+  const result = schema.safeParse(value);
+  if (result.success) return result.data;
+  const fieldName = result.error.issues[0]?.path.join('.');
+  throw new BackupError('invalidContent', z.prettifyError(result.error), { ...location, fieldName });
+}
+
 function parseJsonFile<Value>(fileName: string, text: string, schema: z.ZodType<Value>): Value {
   // Windows editors add a byte order mark, which JSON.parse rejects.
-  const value = parseJsonText(text.replace(/^\uFEFF/, ''), schema);
-  if (value === null)
-    throw new BackupError('invalidFile', `${fileName} is not JSON of the expected shape`, { fileName });
-  return value;
+  return validateValue(parseJsonText(text.replace(/^\uFEFF/, ''), z.unknown()), schema, { fileName });
 }
 
 export function parseManifest(text: string): BackupManifest {
@@ -45,15 +54,8 @@ export function parseManifest(text: string): BackupManifest {
 
 export function parseRecordFile({ table, fileName, recordCount }: RecordFile, text: string): RecordBatch {
   const values = parseJsonFile(fileName, text, z.array(z.unknown()).length(recordCount));
-  const records = values.map((value, recordIndex) => {
-    const result = RECORD_SCHEMAS[table].safeParse(value);
-    if (result.success) return result.data;
-    const fieldName = result.error.issues[0]?.path[0]?.toString();
-    throw new BackupError('invalidRecord', z.prettifyError(result.error), {
-      fileName,
-      recordIndex,
-      fieldName,
-    });
-  });
+  const records = values.map((value, recordIndex) =>
+    validateValue<JournalRecord>(value, RECORD_SCHEMAS[table], { fileName, recordIndex }),
+  );
   return { table, records } as RecordBatch;
 }

@@ -16,7 +16,7 @@ import {
   VISIBILITIES,
   WIND_DIRECTIONS,
 } from '../../types/enums';
-import { coordinatesSchema, MAX_NAME_LENGTH } from '../validation/fieldSchemas';
+import { coordinatesSchema, nameSchema, speciesSchema } from '../validation/fieldSchemas';
 import { MEASUREMENT_RULES, type MeasurementName } from '../validation/measurementRules';
 import { CONVERSION_TOLERANCE } from '../validation/measurementSchema';
 
@@ -42,10 +42,7 @@ function hasBothOrNoCoordinates({ lat, lon }: OptionalCoordinates): boolean {
 
 const spotSchema = coordinatesSchema.extend({
   id: idSchema,
-  name: z
-    .string()
-    .min(1)
-    .refine(name => [...name].length <= MAX_NAME_LENGTH),
+  name: nameSchema.min(1),
   notes: optionalTextSchema,
 });
 
@@ -56,9 +53,9 @@ const tripSchema = coordinatesSchema
     endAt: instantSchema.nullable(),
     timeZone: z.string(),
     spotId: idSchema.nullable(),
-    locationName: optionalTextSchema,
+    locationName: nameSchema.nullable(),
     method: z.enum(HUNTING_METHODS).nullable(),
-    targetSpecies: z.string().min(1),
+    targetSpecies: speciesSchema,
     terrain: z.enum(TERRAINS).nullable(),
     standType: z.enum(STAND_TYPES).nullable(),
     visibility: z.enum(VISIBILITIES).nullable(),
@@ -100,7 +97,7 @@ const weatherPointSchema = weatherMeasurementsSchema.extend({
 const animalRecordSchema = z.object({
   id: idSchema,
   tripId: idSchema,
-  species: z.string().min(1),
+  species: speciesSchema,
   animalClass: z.enum(ANIMAL_CLASSES),
   count: createMeasurementRange('count'),
   lat: coordinatesSchema.shape.lat.nullable(),

@@ -63,6 +63,10 @@ describe('a backup that another program saved again', () => {
     ],
     ['zipped with backslash separators', () => prefixPaths('backup\\')],
     ['nested in two directories', () => prefixPaths('Documents/Cañon..2026/')],
+    [
+      'edited with another spelling of a species',
+      () => mapJsonTexts(text => text.replace('"Whitetail"', '" whitetail "')),
+    ],
     ['saved with a byte order mark', () => mapJsonTexts(text => `\uFEFF${text}`)],
     [
       'indented with CRLF line breaks',
@@ -122,9 +126,9 @@ describe('an unusable archive', () => {
       'fileTooLarge',
       () => ({ ...backupTexts, 'trip-1.json': ' '.repeat(32e6 + 1) }),
     ],
-    ['has a manifest without counts', 'invalidFile', () => replaceEntry(MANIFEST, { version: 1 })],
-    ['has truncated JSON', 'invalidFile', () => ({ ...backupTexts, 'sign-1.json': '[{"id":' })],
-    ['has fewer records than its manifest states', 'invalidFile', () => replaceEntry('photo-1.json', [])],
+    ['has a manifest without counts', 'invalidContent', () => replaceEntry(MANIFEST, { version: 1 })],
+    ['has truncated JSON', 'invalidContent', () => ({ ...backupTexts, 'sign-1.json': '[{"id":' })],
+    ['has fewer records than its manifest states', 'invalidContent', () => replaceEntry('photo-1.json', [])],
     [
       'lacks a record file',
       'missingFile',
@@ -166,7 +170,7 @@ describe('an invalid record', () => {
     ['photo-1.json', 'fileUri', 'journal/photos/../../outside.jpg'],
   ])('is located when %s has %s %j', async (fileName, fieldName, value) => {
     await expectRejection(writeArchiveTexts(setRecordField(fileName, 0, fieldName, value)), {
-      code: 'invalidRecord',
+      code: 'invalidContent',
       location: { fileName, recordIndex: 0, fieldName },
     });
   });
@@ -179,7 +183,7 @@ describe('an invalid record', () => {
     const texts = setRecordField(fileName, 1, fieldName, parseEntry(fileName)[0][fieldName]);
 
     await expectRejection(writeArchiveTexts(texts), {
-      code: 'invalidRecord',
+      code: 'invalidContent',
       location: { fileName, recordIndex: 1, fieldName },
     });
   });
