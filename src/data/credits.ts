@@ -22,6 +22,6 @@ export const CREDITS = [
   {
     title: 'Open-source software',
     notice:
-      'React Native, Expo, React Navigation, React Native Paper, Redux Toolkit, Kysely, Zod, Victory, Papa Parse and other libraries under the MIT License. SQLite is in the public domain.',
+      'React Native, Expo, React Navigation, React Native Paper, Redux Toolkit, Kysely, Zod, Victory, Papa Parse and other libraries under the MIT, ISC, BSD and Apache licenses. SQLite is in the public domain.',
   },
 ] as const;
