@@ -5,6 +5,7 @@ import { ListRow } from '../components/common/ListRow';
 import { QueryContent } from '../components/common/QueryContent';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { StackScreenLayout } from '../components/common/StackScreenLayout';
+import { ProStatusCard } from '../components/pro/ProStatusCard';
 import { BackupCard } from '../components/settings/BackupCard';
 import { DeleteAllButton } from '../components/settings/DeleteAllButton';
 import { ExportRow } from '../components/settings/ExportRow';
@@ -31,6 +32,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               </RowGroup>
             </LabelledSection>
             <LabelledSection label="Tinemark">
+              <ProStatusCard />
               <RowGroup>
                 <ListRow
                   title="About"

@@ -30,7 +30,7 @@ const FIGURE_TABLES = ['trip', 'sighting', 'harvest', 'photo'] as const;
 const EMPTY_JOURNAL_STATUS: BackupStatus = {
   icon: 'shield-outline',
   color: 'secondary',
-  title: 'Nothing to back up yet',
+  title: 'Nothing to back up',
   detail: 'Coming from another phone? Restore your backup below.',
 };
 
