@@ -1,11 +1,11 @@
 // Writes this version's database file and backup to test/releases/<version>/. Run it once per release.
 import { copyFileSync, existsSync, mkdirSync, writeFileSync } from 'node:fs';
-import { APP_VERSION } from '../src/data/appVersion';
+import { RELEASE_VERSION } from '../src/data/releaseVersion';
 import { createBackupFile } from './backupActions';
 import createTemporaryDirectory from './createTemporaryDirectory';
 import { createTestContext } from './createTestContext';
 
-const OUTPUT_DIRECTORY = `test/releases/${APP_VERSION}`;
+const OUTPUT_DIRECTORY = `test/releases/${RELEASE_VERSION}`;
 const TRIP_COUNT = 3;
 
 async function generateReleaseFixtures() {

@@ -9,7 +9,7 @@ import { StackScreenLayout } from '../components/common/StackScreenLayout';
 import { SurfaceCard } from '../components/common/SurfaceCard';
 import { PrivacySection } from '../components/settings/PrivacySection';
 import { RowGroup } from '../components/settings/RowGroup';
-import { APP_VERSION } from '../data/appVersion';
+import { RELEASE_VERSION } from '../data/releaseVersion';
 import { CREDITS } from '../data/credits';
 
 export function AboutScreen(): ReactElement {
@@ -21,7 +21,7 @@ export function AboutScreen(): ReactElement {
             <IconDisc icon={{ game: 'stag-head' }} size={64} isSolid />
             <VerticalStack fills>
               <AppText variant="display">Tinemark</AppText>
-              <AppText color="onSurfaceVariant">Version {APP_VERSION}</AppText>
+              <AppText color="onSurfaceVariant">Version {RELEASE_VERSION}</AppText>
             </VerticalStack>
           </HorizontalStack>
           <AppText>

@@ -12,7 +12,7 @@ import { ExportRow } from '../components/settings/ExportRow';
 import { PreferencesSection } from '../components/settings/PreferencesSection';
 import { RestoreRow } from '../components/settings/RestoreRow';
 import { RowGroup } from '../components/settings/RowGroup';
-import { APP_VERSION } from '../data/appVersion';
+import { RELEASE_VERSION } from '../data/releaseVersion';
 import type { RootScreenProps } from '../navigation/routeParams';
 import { useCountRecordsQuery } from '../store/journalDataEndpoints';
 
@@ -36,7 +36,7 @@ export function SettingsScreen({ navigation }: RootScreenProps<'Settings'>): Rea
               <RowGroup>
                 <ListRow
                   title="About"
-                  subtitle={`Version ${APP_VERSION} · Privacy and credits`}
+                  subtitle={`Version ${RELEASE_VERSION} · Privacy and credits`}
                   leading={<IconDisc icon="information-outline" color="sign" />}
                   onPress={() => navigation.navigate('About')}
                 />

@@ -5,7 +5,7 @@ import packageJson from '../../../package.json';
 import { readArchiveTexts, restoreBackupFile } from '../../../test/backupActions';
 import { createTestContext } from '../../../test/createTestContext';
 import { readJournalSnapshot } from '../../../test/journalSnapshot';
-import { APP_VERSION } from '../../data/appVersion';
+import { RELEASE_VERSION } from '../../data/releaseVersion';
 import { countRecords } from '../../db/journalRepository';
 import { listTripPage } from '../../db/tripListQueries';
 
@@ -20,8 +20,8 @@ it('has fixtures of the current version', () => {
   expect(versions).toContain(packageJson.version);
 });
 
-it('has an APP_VERSION equal to the version in package.json', () => {
-  expect(APP_VERSION).toBe(packageJson.version);
+it('has an RELEASE_VERSION equal to the version in package.json', () => {
+  expect(RELEASE_VERSION).toBe(packageJson.version);
 });
 
 describe.each(versions)('release %s', version => {
