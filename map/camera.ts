@@ -28,9 +28,10 @@ export function isInView(map: MapLibreMap, point: Coordinates): boolean {
 
 function toCameraOptions(map: MapLibreMap, target: CameraTarget, insets: Insets): CameraOptions {
   if ('center' in target) return { center: toPosition(target.center), zoom: target.zoom ?? map.getZoom() };
+  // Symmetric padding keeps a single pin at the centre of the view.
   const padding = {
     top: insets.top + VERTICAL_PADDING,
-    bottom: VERTICAL_PADDING,
+    bottom: insets.top + VERTICAL_PADDING,
     left: SIDE_PADDING,
     right: SIDE_PADDING,
   };

@@ -70,7 +70,7 @@ export function createMapController(map: MapLibreMap, initialOptions: MapDisplay
 
   async function handlePress({ point, lngLat, originalEvent }: MapMouseEvent): Promise<void> {
     const hit = await pinOverlay.findPinHit(point);
-    if (!hit) postPageMessage({ type: 'mapPressed', point: toCoordinates(lngLat) });
+    if (!hit) postPageMessage({ type: 'mapPressed', point: toCoordinates(lngLat), zoom: map.getZoom() });
     else if (hit.isOverviewCluster)
       easeToTarget(map, createBoundsTarget(hit.pins), options.insets, originalEvent);
     else postPageMessage({ type: 'pinsPressed', pinIds: hit.pins.map(pin => pin.id), point: hit.point });

@@ -17,6 +17,7 @@ async function startMap({
     postPageMessage({ type: 'webGlUnavailable' });
     return null;
   }
+  map.on('webglcontextlost', () => postPageMessage({ type: 'webGlContextLost' }));
   jumpToTarget(map, target, options.insets);
   await map.once('style.load');
   return createMapController(map, options);

@@ -5,6 +5,7 @@ import {
   createAreaTarget,
   createPropertyTarget,
   createStandTarget,
+  createTapTarget,
   NORTH_AMERICA_TARGET,
 } from '../domain/map/cameraTargets';
 import { createSpotPin, type JournalPin } from '../domain/map/journalPins';
@@ -95,6 +96,8 @@ export function useLocationPicker(
       case 'pinsPressed':
         return selectSpot(message.pinIds[0]);
       case 'mapPressed':
+        chooseLocation(toPickedLocation(message.point));
+        return bridge.moveCamera(createTapTarget(message.point, message.zoom));
       case 'mapLongPressed':
         chooseLocation(toPickedLocation(message.point));
         return bridge.moveCamera({ center: message.point });

@@ -8,6 +8,7 @@ const STAND_ZOOM = 16;
 const PROPERTY_ZOOM = 15;
 /** About 13 mi across, which is wide enough to include a town or a road. */
 const AREA_ZOOM = 10;
+const TAP_ZOOM_DELTA = 2;
 
 export const NORTH_AMERICA_TARGET = { center: { lat: 42, lon: -96 }, zoom: 2.1 };
 
@@ -21,6 +22,11 @@ export function createPropertyTarget({ lat, lon }: Coordinates): CameraTarget {
 
 export function createAreaTarget({ lat, lon }: Coordinates): CameraTarget {
   return { center: { lat, lon }, zoom: AREA_ZOOM };
+}
+
+/** Centres a tapped point. Below AREA_ZOOM a tap is miles wide, so it also zooms in. */
+export function createTapTarget(center: Coordinates, currentZoom: number): CameraTarget {
+  return { center, zoom: currentZoom < AREA_ZOOM ? currentZoom + TAP_ZOOM_DELTA : currentZoom };
 }
 
 export function createBoundsTarget(points: Coordinates[]): CameraTarget {

@@ -62,7 +62,8 @@ export const appMessageSchema = z.discriminatedUnion('type', [
 export const pageMessageSchema = z.discriminatedUnion('type', [
   z.object({ type: z.enum(['ready', 'rendered', 'webGlUnavailable', 'webGlContextLost']) }),
   z.object({ type: z.literal('pinsPressed'), pinIds: z.array(z.string()).min(1), point: pointSchema }),
-  z.object({ type: z.enum(['mapPressed', 'mapLongPressed']), point: pointSchema }),
+  z.object({ type: z.literal('mapPressed'), point: pointSchema, zoom: z.number() }),
+  z.object({ type: z.literal('mapLongPressed'), point: pointSchema }),
   z.object({ type: z.literal('cameraMoved'), center: pointSchema, zoom: z.number(), isGesture: z.boolean() }),
   z.object({ type: z.literal('ringCenterChanged'), ringCenter: pointSchema.nullable() }),
 ]);

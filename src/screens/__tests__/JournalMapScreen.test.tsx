@@ -116,7 +116,7 @@ describe('pins', () => {
     await renderMapTab({ records });
     await pressMapPins(spot);
 
-    await sendPageMessage({ type: 'mapPressed', point: PRESSED_POINT });
+    await sendPageMessage({ type: 'mapPressed', point: PRESSED_POINT, zoom: 16 });
 
     expect(screen.queryByText('Oak Flat')).not.toBeOnTheScreen();
   });

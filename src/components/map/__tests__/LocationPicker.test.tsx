@@ -63,10 +63,21 @@ describe('LocationPicker', () => {
   it('returns a tapped point, even before the camera reaches it', async () => {
     const context = await openPicker();
 
-    await sendPageMessage({ type: 'mapPressed', point: MAP_POINT });
+    await sendPageMessage({ type: 'mapPressed', point: MAP_POINT, zoom: 15 });
     await sendPageMessage({ type: 'cameraMoved', center: { lat: 45, lon: -92 }, zoom: 15, isGesture: false });
 
     expect(await confirmAndSaveTrip(context)).toMatchObject(MAP_POINT);
+  });
+
+  it.each([
+    [4, 6],
+    [15, 15],
+  ])('goes from zoom %d to zoom %d on a tap', async (zoom, expectedZoom) => {
+    await openPicker();
+
+    await sendPageMessage({ type: 'mapPressed', point: MAP_POINT, zoom });
+
+    await expectMapValue('target', { center: MAP_POINT, zoom: expectedZoom });
   });
 
   it('returns a tapped spot', async () => {
