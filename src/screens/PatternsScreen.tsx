@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { QueryContent } from '../components/common/QueryContent';
 import { ScrollContent } from '../components/common/ScrollContent';
 import { TabScreenLayout } from '../components/common/TabScreenLayout';
@@ -26,7 +27,7 @@ export function PatternsScreen(): ReactElement {
             {totals.tripCount > 0 ? (
               <PatternCardList scope={scope} totals={totals} />
             ) : (
-              <ScrollContent>
+              <ScrollContent contentContainerStyle={styles.centered}>
                 <PatternsEmptyState
                   hasPendingTrip={totals.pendingTripCount > 0}
                   isFiltered={isFiltered}
@@ -40,3 +41,7 @@ export function PatternsScreen(): ReactElement {
     </TabScreenLayout>
   );
 }
+
+const styles = StyleSheet.create({
+  centered: { flexGrow: 1, justifyContent: 'center' },
+});

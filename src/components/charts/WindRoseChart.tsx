@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { Pressable, StyleSheet, View, type GestureResponderEvent } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 import { getPolarOffset, RADIANS_PER_DEGREE } from '../../domain/arithmetic';
-import { getSuccessPct } from '../../domain/patterns/successRates';
+import { getSuccessPct, hasSufficientSample } from '../../domain/patterns/successRates';
 import { toBearingDeg, toCompassPoint } from '../../domain/wind';
 import { MIN_TARGET_SIZE, palette } from '../../theme';
 import type { CompassPoint } from '../../types/enums';
@@ -83,6 +83,7 @@ export function WindRoseChart({ groups, bestGroup, onSelectGroup }: RateChartPro
               <Path
                 key={group.key}
                 d={createSectorPath(group)}
+                fillOpacity={hasSufficientSample(group) ? 1 : 0.6}
                 fill={palette[getGroupFillColor(group, group === bestGroup)]}
               />
             ))}

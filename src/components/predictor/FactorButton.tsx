@@ -20,7 +20,7 @@ interface Props {
 
 const CAPTION_PROPS = {
   variant: 'caption',
-  numberOfLines: 1,
+  numberOfLines: 2,
   maxFontSizeMultiplier: FIXED_LAYOUT_FONT_SCALE,
 } as const;
 
@@ -51,7 +51,7 @@ export function FactorButton({ factor, group, isOverridden, onPress }: Props): R
       <AppText {...CAPTION_PROPS} color="onSurfaceVariant">
         {group ? formatShortLabel(factor, group, isOverridden) : FACTOR_NAMES[factor]}
       </AppText>
-      <AppText {...CAPTION_PROPS} numberOfLines={2} color="caption">
+      <AppText {...CAPTION_PROPS} color="caption">
         {sample ?? 'Not set'}
       </AppText>
     </PressTarget>

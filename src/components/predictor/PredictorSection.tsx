@@ -4,7 +4,12 @@ import { useIsPro } from '../../hooks/storeHooks';
 import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { usePatternScope } from '../../hooks/usePatternScope';
 import { useLoadPredictorHistoryQuery } from '../../store/patternEndpoints';
-import { EMPTY_PATTERN_FILTER, type FactorKeys, type ObservedConditions } from '../../types/patterns';
+import {
+  EMPTY_PATTERN_FILTER,
+  type FactorKeys,
+  type ObservedConditions,
+  type PredictorFactor,
+} from '../../types/patterns';
 import { QueryCardContent } from '../common/QueryCardContent';
 import { LockedFeatureCard } from '../pro/LockedFeatureCard';
 import { InsufficientHistoryCard } from './InsufficientHistoryCard';
@@ -13,7 +18,7 @@ import { SpotRanking } from './SpotRanking';
 
 interface Props {
   observedConditions: ObservedConditions;
-  /** Rendered between the score and the ranked spots. */
+  /** Rendered between the score and the ranked spots, or above the locked card. */
   children?: ReactNode;
 }
 
@@ -25,6 +30,13 @@ function UnlockedPredictor({ observedConditions, children }: Props): ReactElemen
   const factorKeys = { ...observedKeys, ...overrides };
   const hasEnoughHistory =
     historyQuery.data !== undefined && countMissingTrips(historyQuery.data.totals) === 0;
+
+  /** Selecting the observed key removes the override, so that the factor follows later observations. */
+  function changeFactor(factor: PredictorFactor, key: string | null): void {
+    const { [factor]: previousKey, ...otherOverrides } = overrides;
+    setOverrides(key === observedKeys[factor] ? otherOverrides : { ...otherOverrides, [factor]: key });
+  }
+
   return (
     <>
       <QueryCardContent title="Success predictor" query={historyQuery} placeholderHeight={196}>
@@ -35,7 +47,7 @@ function UnlockedPredictor({ observedConditions, children }: Props): ReactElemen
               scope={scope}
               factorKeys={factorKeys}
               observedKeys={observedKeys}
-              onChangeFactor={(factor, key) => setOverrides({ ...overrides, [factor]: key })}
+              onChangeFactor={changeFactor}
               onReset={() => setOverrides({})}
             />
           ) : (
@@ -55,13 +67,13 @@ export function PredictorSection(props: Props): ReactElement {
   if (useIsPro()) return <UnlockedPredictor {...props} />;
   return (
     <>
+      {props.children}
       <LockedFeatureCard
         feature="patterns"
         icon="target"
         title="Success predictor"
         description="Scores today's wind, moon and pressure against your own trips, and ranks your spots."
       />
-      {props.children}
     </>
   );
 }

@@ -1,17 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import type { RankedSpot } from '../../domain/patterns/predictor';
 import { describeOutcomes, hasSufficientSample } from '../../domain/patterns/successRates';
 import { useStartTrip } from '../../hooks/useStartTrip';
-import { applyOpacity, MIN_TARGET_SIZE, palette, radii, type PaletteColor } from '../../theme';
-import type { PatternGroup } from '../../types/patterns';
+import { MIN_TARGET_SIZE } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
+import { ExpandableRows } from '../common/ExpandableRows';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
-import { ExpandableRows } from '../common/ExpandableRows';
+import { ScoreBadge } from './ScoreBadge';
 
 interface RowProps extends RankedSpot {
   isFirst: boolean;
@@ -19,13 +19,7 @@ interface RowProps extends RankedSpot {
   onHunt(): void;
 }
 
-function getScoreColor(group: PatternGroup, isFirst: boolean): PaletteColor {
-  if (!hasSufficientSample(group)) return 'caption';
-  return isFirst && group.successCount > 0 ? 'primary' : 'secondary';
-}
-
 function RankedSpotRow({ group, score, isFirst, onOpen, onHunt }: RowProps): ReactElement {
-  const scoreColor = getScoreColor(group, isFirst);
   return (
     <HorizontalStack>
       <PressTarget
@@ -33,11 +27,7 @@ function RankedSpotRow({ group, score, isFirst, onOpen, onHunt }: RowProps): Rea
         onPress={onOpen}
         style={styles.spotButton}
       >
-        <View style={[styles.score, { backgroundColor: applyOpacity(palette[scoreColor], 0.12) }]}>
-          <AppText variant="title" color={scoreColor}>
-            {score}
-          </AppText>
-        </View>
+        <ScoreBadge score={score} group={group} isHighest={isFirst} />
         <VerticalStack fills>
           <AppText variant="bodyStrong">{group.label}</AppText>
           <AppText variant="caption" color="caption">
@@ -94,6 +84,5 @@ export function SpotRanking({ rankedSpots }: { rankedSpots: RankedSpot[] }): Rea
 
 const styles = StyleSheet.create({
   spotButton: { flex: 1, minHeight: MIN_TARGET_SIZE, flexDirection: 'row', alignItems: 'center', gap: 12 },
-  score: { width: 44, height: 44, alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   huntButton: { maxWidth: 104, paddingHorizontal: 12 },
 });
