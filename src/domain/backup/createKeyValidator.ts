@@ -12,12 +12,12 @@ function listUniqueKeys(table: EntityTable, record: JournalRecord): FieldKey[] {
   return keys;
 }
 
+// A photo's ownerId is not a foreign key in the database, so a valid backup can hold a photo of a deleted record.
 function listForeignKeys(record: JournalRecord): FieldKey[] {
   const keys: FieldKey[] = [];
   if ('spotId' in record && record.spotId) keys.push(['spotId', `spot.id=${record.spotId}`]);
   if ('tripId' in record && record.tripId) keys.push(['tripId', `trip.id=${record.tripId}`]);
   if ('weatherId' in record) keys.push(['weatherId', `weather.id=${record.weatherId}`]);
-  if ('ownerId' in record) keys.push(['ownerId', `${record.ownerType}.id=${record.ownerId}`]);
   return keys;
 }
 

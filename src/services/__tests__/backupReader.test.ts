@@ -165,7 +165,7 @@ describe('an invalid record', () => {
     ['harvest-1.json', 'shotDistanceYd', 1001],
     ['harvest-1.json', 'lon', 10],
     ['sign-1.json', 'types', []],
-    ['photo-1.json', 'ownerId', 'missing'],
+    ['photo-1.json', 'ownerType', 'spot'],
     ['photo-1.json', 'fileUri', 'journal/photos/../tinemark.sqlite'],
     ['photo-1.json', 'fileUri', 'journal/photos/../../outside.jpg'],
   ])('is located when %s has %s %j', async (fileName, fieldName, value) => {

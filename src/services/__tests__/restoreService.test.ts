@@ -245,6 +245,12 @@ describe('restoreBackup', () => {
     expect((await readJournalSnapshot(context)).photo).toEqual([photo]);
   });
 
+  it('restores a journal that has a photo of a deleted record', async () => {
+    const { trip } = await mergeJournals({ backupRecords: { trip: [tripB], photo: [photo] } });
+
+    expect(trip).toMatchObject([{ id: 'B' }]);
+  });
+
   it('exceeds the free trip limit without granting Pro', async () => {
     const archivePath = await createBackupFile(await createTestContext({ plan: 'lifetime', tripCount: 25 }));
     const context = await createTestContext({ plan: 'free' });
