@@ -12,6 +12,8 @@ export async function openJournalDatabase(sqlDriver: SqlDriver): Promise<Journal
   const database: JournalDatabase = new Kysely({ dialect: createSqlDialect(sqlDriver) });
   await sql`pragma foreign_keys = on`.execute(database);
   await sql`pragma secure_delete = on`.execute(database);
+  // An Android app cannot write to any of SQLite's default temporary directories.
+  await sql`pragma temp_store = memory`.execute(database);
   const migrator = new Migrator({ db: database, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
   if (error) throw error;

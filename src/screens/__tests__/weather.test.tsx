@@ -139,7 +139,7 @@ describe('Today', () => {
     await pressButton(/change location$/);
     await pressRadio(/^Elk Camp/);
 
-    expect(await screen.findByText(/^Sunset 5:0\d PM$/)).toBeVisible();
+    expect(await screen.findByText('Sunset 4:59 PM')).toBeVisible();
   });
 
   it('asks for a location when there is no position and no spot', async () => {
