@@ -17,10 +17,10 @@ interface DraftPersistence {
   discardDraft(): Promise<void>;
 }
 
-/** Stores the form's values with the current route while `isEnabled`, so that startup can reopen the editor. */
+/** Stores the form's values with the current route from the first change, so that startup can reopen the editor. */
 export function useDraftPersistence<Input extends FieldValues, Output>(
   form: UseFormReturn<Input, unknown, Output>,
-  isEnabled: boolean,
+  hasChanges: boolean,
 ): DraftPersistence {
   const dispatch = useAppDispatch();
   const route = useRoute();
@@ -47,15 +47,17 @@ export function useDraftPersistence<Input extends FieldValues, Output>(
     await dispatch(draftEndpoints.deleteUnsavedPhotos.initiate(photos, { track: false }));
   }
 
+  // A stored draft also follows an edit that returns the form to its initial values.
+  const isSubscribed = hasChanges || hasStoredDraft;
   useEffect(() => {
-    if (!isEnabled) return;
+    if (!isSubscribed) return;
     scheduleWrite();
     const unsubscribe = subscribe({ formState: { values: true }, callback: () => scheduleWrite() });
     return () => {
       unsubscribe();
       scheduleWrite.cancel();
     };
-  }, [isEnabled, scheduleWrite, subscribe]);
+  }, [isSubscribed, scheduleWrite, subscribe]);
   useAppStateChange(() => scheduleWrite.flush());
 
   return { hasStoredDraft, flushDraft, discardDraft };

@@ -31,7 +31,7 @@ export function PaywallScreen({ navigation, route }: RootScreenProps<'Paywall'>)
       </View>
       {isPro ? (
         <MessageState
-          title={wasPro ? 'You have Tinemark Pro' : 'Welcome to Pro'}
+          title={wasPro ? 'You have Pro' : 'Welcome to Pro'}
           message={`Your ${plan ?? 'Pro'} plan is active: unlimited trips and photos, auto weather, solunar periods, voice notes and every pattern.`}
           action={{ label: 'Continue', onPress: navigation.goBack }}
         />

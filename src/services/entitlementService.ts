@@ -52,3 +52,11 @@ export async function applyBillingResult(
   if (result.status === 'ok') await cacheEntitlement(context, result.value);
   return { status: result.status, access: await loadProAccess(context) };
 }
+
+/** Asks the store for the entitlement. The result is discarded when a purchase changed the cache meanwhile. */
+export async function refreshProAccess(context: ServiceContext): Promise<BillingOutcome> {
+  const cachedText = await context.keyValueStore.getItem(STORAGE_KEY);
+  const result = await context.billing.getEntitlement();
+  const isSuperseded = (await context.keyValueStore.getItem(STORAGE_KEY)) !== cachedText;
+  return applyBillingResult(context, isSuperseded ? { status: 'cancelled' } : result);
+}

@@ -1,12 +1,12 @@
 import { createAsyncThunk, createSlice, isFulfilled } from '@reduxjs/toolkit';
-import { applyBillingResult, type ProAccess } from '../services/entitlementService';
+import { applyBillingResult, refreshProAccess, type ProAccess } from '../services/entitlementService';
 import type { ServiceContext } from '../services/serviceContext';
 import type { ProPlan } from '../types/enums';
 
 const createServiceThunk = createAsyncThunk.withTypes<{ extra: ServiceContext }>();
 
-export const refreshEntitlement = createServiceThunk('proAccess/refresh', async (_: void, { extra }) =>
-  applyBillingResult(extra, await extra.billing.getEntitlement()),
+export const refreshEntitlement = createServiceThunk('proAccess/refresh', (_: void, { extra }) =>
+  refreshProAccess(extra),
 );
 
 export const purchasePlan = createServiceThunk('proAccess/purchase', async (plan: ProPlan, { extra }) =>

@@ -51,7 +51,7 @@ function createTreeLinePath(baseY: number, spacing: number, meanHeight: number):
 const FAR_TREES_PATH = createTreeLinePath(270, 8, 38);
 const NEAR_TREES_PATH = createTreeLinePath(292, 11, 42);
 const FOREGROUND_PINES_PATH = FOREGROUND_PINES.map(([centerX, height]) =>
-  createPinePath(centerX, 304, height),
+  createPinePath(centerX, 314, height + 8),
 ).join('');
 const KNOLL_PATH = `M-2 306Q195 272 392 306V${HEIGHT + 2}H-2Z`;
 

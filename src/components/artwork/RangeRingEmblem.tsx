@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { palette, type PaletteColor } from '../../theme';
 import type { IconSource } from '../common/AppIcon';
 import { IconDisc } from '../common/IconDisc';
 
-const SIZE = 168;
 const RINGS = [
   { radius: 62, opacity: 0.5 },
   { radius: 82, opacity: 0.25 },
@@ -18,14 +18,13 @@ export function RangeRingEmblem({
   icon: IconSource;
   color?: PaletteColor;
 }): ReactElement {
+  const size = useIsSmallScreen() ? 120 : 168;
   return (
-    <View aria-hidden style={styles.emblem}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
+    <View aria-hidden style={[styles.emblem, { width: size, height: size }]}>
+      <Svg width={size} height={size} viewBox="-84 -84 168 168" style={StyleSheet.absoluteFill}>
         {RINGS.map(({ radius, opacity }) => (
           <Circle
             key={radius}
-            cx={SIZE / 2}
-            cy={SIZE / 2}
             r={radius}
             fill="none"
             stroke={palette[color]}
@@ -34,11 +33,11 @@ export function RangeRingEmblem({
           />
         ))}
       </Svg>
-      <IconDisc icon={icon} color={color} size={88} />
+      <IconDisc icon={icon} color={color} size={size / 2} />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  emblem: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  emblem: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
 });

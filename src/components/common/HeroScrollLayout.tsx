@@ -20,6 +20,7 @@ export function HeroScrollLayout({ title, collapseOffset, children, ...barProps 
         <NavigationBar title={isCollapsed ? title : undefined} {...barProps} />
       </View>
       <ScrollContent
+        tabIndex={0}
         scrollEventThrottle={32}
         onScroll={event => setIsCollapsed(event.nativeEvent.contentOffset.y > collapseOffset)}
       >

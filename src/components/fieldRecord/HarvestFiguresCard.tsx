@@ -45,5 +45,5 @@ export function HarvestFiguresCard({ harvest }: { harvest: Harvest }): ReactNode
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-  figure: { flexGrow: 0, width: '33.3%', minWidth: 104 },
+  figure: { flexGrow: 0, width: '33.3%', minWidth: 108 },
 });

@@ -35,7 +35,7 @@ export function PinField({ pickerTitle, origin, isOptional }: Props): ReactEleme
     const { fix } = hereRequest;
     return fix?.lat === point.lat && fix.lon === point.lon
       ? describeFixAccuracy(fix.accuracyMeters, units)
-      : 'Pinned on the map';
+      : 'Pinned location';
   }
 
   function summarizeLocation(): LocationSummary | null {

@@ -1,5 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { useFormContext, useFormState, useWatch } from 'react-hook-form';
+import { MINUTE_MS } from '../../domain/time/durations';
+import { getElapsedMs } from '../../domain/time/zonedTime';
 import { computeTimePreset, TIME_PRESET_NAMES } from '../../domain/trip/timePresets';
 import { getDefaultEndTime, moveTripStart, resolveEndTime } from '../../domain/trip/tripTimes';
 import type { TripFormValues } from '../../domain/validation/tripFormSchema';
@@ -7,11 +9,14 @@ import { useCurrentInstant } from '../../hooks/useCurrentInstant';
 import { useFormChanges } from '../../hooks/useFormChanges';
 import { AppText } from '../common/AppText';
 import { ChoiceChip } from '../common/ChoiceChip';
-import { HorizontalStrip } from '../common/HorizontalStrip';
 import { LabelledSection } from '../common/LabelledSection';
+import { HorizontalStack } from '../common/Stacks';
 import { DateTimeField } from '../form/DateTimeField';
 import { FieldError } from '../form/FieldError';
 import { TripTimeCaption } from './TripTimeCaption';
+
+// After this, as in a restored draft, the start shows as a date and time instead of as Now.
+const NOW_PRESET_MAX_AGE_MS = 30 * MINUTE_MS;
 
 export function WhenSection(): ReactElement {
   const { control } = useFormContext<TripFormValues>();
@@ -23,7 +28,8 @@ export function WhenSection(): ReactElement {
   const applyChanges = useFormChanges<TripFormValues>();
   const now = useCurrentInstant();
   const [isExpandedByHunter, setIsExpandedByHunter] = useState(false);
-  const isCustom = timeMode === 'wallClock' || timeMode === 'instant';
+  const isNowExpired = timeMode === 'now' && getElapsedMs(startAt, now) > NOW_PRESET_MAX_AGE_MS;
+  const isCustom = timeMode === 'wallClock' || timeMode === 'instant' || isNowExpired;
   const isExpanded = isCustom || isExpandedByHunter;
   const span = { startAt, endAt, timeZone };
 
@@ -38,7 +44,7 @@ export function WhenSection(): ReactElement {
       : { label: 'Remove end time', onPress: () => changeEnd(null) };
   return (
     <LabelledSection label="When" action={endAction}>
-      <HorizontalStrip gap={6}>
+      <HorizontalStack wraps gap={6}>
         {TIME_PRESET_NAMES.map(name => {
           const { label, ...times } = computeTimePreset(name, now, location, timeZone);
           return (
@@ -46,7 +52,7 @@ export function WhenSection(): ReactElement {
               key={name}
               role="radio"
               label={label}
-              isSelected={timeMode === name}
+              isSelected={timeMode === name && !isCustom}
               onPress={() => applyChanges({ ...times, timeMode: name })}
             />
           );
@@ -57,7 +63,7 @@ export function WhenSection(): ReactElement {
           isSelected={isCustom}
           onPress={() => setIsExpandedByHunter(!isExpanded)}
         />
-      </HorizontalStrip>
+      </HorizontalStack>
       {isExpanded && (
         <>
           <AppText variant="captionStrong" color="onSurfaceVariant">

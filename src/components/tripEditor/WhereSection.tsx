@@ -49,7 +49,7 @@ export function WhereSection({ data }: { data: TripEditorData }): ReactElement {
     return {
       icon: spot ? 'map-marker-star' : 'map-marker',
       title: spot?.name ?? formatLatLon(coordinates),
-      description: description || 'Pinned on the map',
+      description: description || 'Pinned location',
     };
   }
 

@@ -8,6 +8,7 @@ import { DISPLAY_UNITS } from '../../domain/units/unitDefinitions';
 import { formatDegrees } from '../../domain/weather/weatherLabels';
 import { resolveTripWind } from '../../domain/wind';
 import { useUnitSystem } from '../../hooks/storeHooks';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import type { WeatherObservation } from '../../types/entities';
 import type { SkyCondition, WindDirection } from '../../types/enums';
 import { AppIcon, type IconSource } from '../common/AppIcon';
@@ -32,13 +33,14 @@ export const SKY_ICONS: Record<SkyCondition, IconSource> = {
 /** Shows only the values that were observed. */
 export function WeatherReadings({ observation, windDir = null }: Props): ReactElement {
   const units = useUnitSystem();
+  const isSmallScreen = useIsSmallScreen();
   const { tempC, sky, windSpeedKph, pressureHpa, pressureTrend } = observation;
   const shownWindDir = resolveTripWind(windDir, observation);
   const windReading = formatWindReading(shownWindDir, windSpeedKph, units);
   const hasWindSpeed = windSpeedKph !== null && shownWindDir !== 'calm';
   return (
     <HorizontalStack gap={12}>
-      <AppIcon icon={sky ? SKY_ICONS[sky] : 'thermometer'} size={38} color="weather" />
+      {!isSmallScreen && <AppIcon icon={sky ? SKY_ICONS[sky] : 'thermometer'} size={38} color="weather" />}
       <HorizontalStack fills wraps style={styles.figures}>
         {tempC !== null && (
           <CaptionedFigure

@@ -46,7 +46,14 @@ export function selectDefaultLocation(
   spots: readonly Spot[],
   lastTrip: Trip | undefined,
 ): TripLocation | null {
-  if (fix && fix.accuracyMeters <= MAX_ACCURACY_METERS)
-    return { ...createFixLocation(fix, spots), origin: 'position' };
-  return lastTrip ? { ...copyTripLocation(lastTrip), origin: 'lastTrip' } : null;
+  if (!fix || fix.accuracyMeters > MAX_ACCURACY_METERS) {
+    return lastTrip ? { ...copyTripLocation(lastTrip), origin: 'lastTrip' } : null;
+  }
+  const location = createFixLocation(fix, spots);
+  const tripAtFix = lastTrip && findNearestWithin(fix, [lastTrip], SPOT_RADIUS_METERS);
+  return {
+    ...location,
+    locationName: location.locationName ?? tripAtFix?.locationName ?? null,
+    origin: 'position',
+  };
 }

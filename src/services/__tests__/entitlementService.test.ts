@@ -2,12 +2,12 @@ import { createTestContext } from '../../../test/createTestContext';
 import { TEST_NOW } from '../../../test/fixtures';
 import { createUnconfiguredBilling } from '../../adapters/unconfiguredBilling';
 import { offsetInstant } from '../../domain/time/zonedTime';
-import { applyBillingResult, loadProAccess } from '../entitlementService';
+import { applyBillingResult, loadProAccess, refreshProAccess } from '../entitlementService';
 
 const WEEK_MS = 7 * 86_400_000;
 
 async function refreshAccess(context) {
-  return (await applyBillingResult(context, await context.billing.getEntitlement())).access;
+  return (await refreshProAccess(context)).access;
 }
 
 it.each([
@@ -75,3 +75,14 @@ it.each(['purchasePlan', 'restorePurchases', 'getEntitlement'])(
     });
   },
 );
+
+it('keeps a purchase that completes during a refresh', async () => {
+  const context = await createTestContext();
+  const freeResult = await context.billing.getEntitlement();
+  context.billing.getEntitlement = async () => {
+    await applyBillingResult(context, await context.billing.purchasePlan('annual'));
+    return freeResult;
+  };
+
+  expect((await refreshAccess(context)).isPro).toBe(true);
+});
