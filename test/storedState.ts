@@ -1,4 +1,5 @@
 import { readdirSync } from 'node:fs';
+import { writeFile } from 'node:fs/promises';
 
 export function listRows(context, table) {
   return context.database.selectFrom(table).selectAll().execute();
@@ -8,7 +9,6 @@ export function listPhotoFileNames({ fileStore }) {
   return readdirSync(`${fileStore.documentsDirectory}/journal/photos`);
 }
 
-export async function writePhotoFiles({ fileStore }, photos) {
-  for (const photo of photos)
-    await fileStore.writeText(`${fileStore.documentsDirectory}/${photo.fileUri}`, photo.id);
+export async function writePhotoFiles({ fileStore }, photos, content = 'photo') {
+  for (const photo of photos) await writeFile(`${fileStore.documentsDirectory}/${photo.fileUri}`, content);
 }
