@@ -13,7 +13,7 @@ import {
 } from '../geoJson';
 import { groupPinsAtSpots, type SpotGroup } from './groupPinsAtSpots';
 import { createClusterImage, createPinImage, createTravelArrowImage } from './pinImages';
-import { PIN_ICON_LAYER_IDS } from './pinStyle';
+import { DETAIL_MIN_ZOOM, PIN_ICON_LAYER_IDS } from './pinStyle';
 
 interface PinHit {
   /** Every pin that the pressed symbol stands for. */
@@ -49,6 +49,7 @@ export function createPinOverlay(map: MapLibreMap): PinOverlay {
   let pinsById = new Map<string, MapPin>();
   let iconsByName: Record<string, PinIcon> = {};
   let spotGroups: SpotGroup[] = [];
+  let areDetailSourcesCurrent = true;
 
   registerImageFactories(map, {
     pin: ([kind, iconName = '']) => createPinImage(kind as PinKind, iconsByName[iconName]),
@@ -57,26 +58,29 @@ export function createPinOverlay(map: MapLibreMap): PinOverlay {
     travelArrow: createTravelArrowImage,
   });
 
+  map.on('zoom', updateDetailSources);
+
+  /** Clustering dominates the time to show many pins, so these sources wait until the zoom is near theirs. */
+  function updateDetailSources(): void {
+    if (areDetailSourcesCurrent || map.getZoom() < DETAIL_MIN_ZOOM - 1) return;
+    areDetailSourcesCurrent = true;
+    const groups = groupPinsAtSpots([...pinsById.values()]);
+    spotGroups = groups.spotGroups;
+    const recordFeatures = groups.separatePins.map(pin => createPinFeature(pin));
+    const spotFeatures = spotGroups.map(({ spot, coveredPins }) =>
+      createPinFeature(spot, coveredPins.length),
+    );
+    setSourceFeatures(map, 'recordPins', recordFeatures);
+    setSourceFeatures(map, 'spotPins', spotFeatures);
+  }
+
   function showPins(pins: MapPin[], icons: Record<string, PinIcon>): void {
-    const groups = groupPinsAtSpots(pins);
     pinsById = new Map(pins.map(pin => [pin.id, pin]));
     iconsByName = icons;
-    spotGroups = groups.spotGroups;
-    setSourceFeatures(
-      map,
-      'overviewPins',
-      pins.map(pin => createPinFeature(pin)),
-    );
-    setSourceFeatures(
-      map,
-      'recordPins',
-      groups.separatePins.map(pin => createPinFeature(pin)),
-    );
-    setSourceFeatures(
-      map,
-      'spotPins',
-      spotGroups.map(({ spot, coveredPins }) => createPinFeature(spot, coveredPins.length)),
-    );
+    const features = pins.map(pin => createPinFeature(pin));
+    setSourceFeatures(map, 'overviewPins', features);
+    areDetailSourcesCurrent = false;
+    updateDetailSources();
   }
 
   async function listFeaturePins(feature: MapGeoJSONFeature): Promise<MapPin[]> {

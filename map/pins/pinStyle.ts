@@ -11,7 +11,7 @@ import { MAX_ZOOM } from '../camera';
 import { EMPTY_SOURCE } from '../geoJson';
 
 /** Below this zoom all pins cluster together. From it, each spot has its own pin, and only records cluster. */
-const DETAIL_MIN_ZOOM = 15;
+export const DETAIL_MIN_ZOOM = 15;
 const SPOT_LABEL_MIN_ZOOM = 8;
 const RECORD_LABEL_MIN_ZOOM = 12;
 
