@@ -54,6 +54,7 @@ const STATEMENTS = [
   ) strict`,
   `create index tripByStart on trip (startAt, id, searchKey)`,
   `create index tripBySpot on trip (spotId, startAt, id)`,
+  `create index tripByCreation on trip (createdAt)`,
   `create index tripBySeason on trip (seasonStartYear, durationMs, seenCount, harvestCount)`,
   `create index tripBySpecies on trip (targetSpecies, startAt)`,
   // One covering index for each pattern, so that its groups are counted in one scan without a sort.
