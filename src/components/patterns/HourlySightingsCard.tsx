@@ -6,6 +6,7 @@ import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useLoadHourlySightingsQuery } from '../../store/patternEndpoints';
 import type { PatternScope } from '../../types/patterns';
 import { HourlyBarChart } from '../charts/HourlyBarChart';
+import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
 import { ModalSheet } from '../common/ModalSheet';
 import { PressTarget } from '../common/PressTarget';
@@ -33,6 +34,9 @@ export function HourlySightingsCard({ scope }: { scope: PatternScope }): ReactEl
           <PressTarget aria-label="List sightings by hour" onPress={() => setIsSheetOpen(true)}>
             <HourlyBarChart hours={hours} />
           </PressTarget>
+          <AppText variant="caption" color="caption">
+            Tap the chart for the trips behind each hour.
+          </AppText>
           {isSheetOpen && (
             <ModalSheet title={PATTERN_CARDS.hour.title} isFlush onDismiss={() => setIsSheetOpen(false)}>
               {hours.map(({ hour, animalCount, tripCount }) => (

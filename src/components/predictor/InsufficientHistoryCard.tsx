@@ -1,12 +1,15 @@
 import type { ReactElement } from 'react';
 import { MIN_HISTORY_TRIP_COUNT } from '../../domain/patterns/predictor';
 import { formatCountedNoun } from '../../domain/text';
+import { useStartTrip } from '../../hooks/useStartTrip';
 import { TickLabel } from '../charts/TickLabel';
+import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { PredictorHeadline } from './PredictorHeadline';
 
 export function InsufficientHistoryCard({ missingTripCount }: { missingTripCount: number }): ReactElement {
+  const startTrip = useStartTrip();
   const tripCount = MIN_HISTORY_TRIP_COUNT - missingTripCount;
   const progress = `${tripCount} of ${MIN_HISTORY_TRIP_COUNT}`;
   return (
@@ -23,6 +26,7 @@ export function InsufficientHistoryCard({ missingTripCount }: { missingTripCount
         <AppText variant="title">{progress}</AppText>
         <TickLabel color="onSurfaceVariant">trips</TickLabel>
       </PredictorHeadline>
+      <ActionButton variant="secondary" icon="plus" label="Log a trip" onPress={startTrip} />
     </SurfaceCard>
   );
 }

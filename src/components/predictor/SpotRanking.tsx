@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { RankedSpot } from '../../domain/patterns/predictor';
-import { describeOutcomes, hasSufficientSample } from '../../domain/patterns/successRates';
+import { formatSample } from '../../domain/patterns/successRates';
 import { useStartTrip } from '../../hooks/useStartTrip';
 import { MIN_TARGET_SIZE } from '../../theme';
 import { ActionButton } from '../common/ActionButton';
@@ -20,10 +20,11 @@ interface RowProps extends RankedSpot {
 }
 
 function RankedSpotRow({ group, score, isFirst, onOpen, onHunt }: RowProps): ReactElement {
+  const sample = group.tripCount === 0 ? 'No trips yet' : `${formatSample(group)} paid off`;
   return (
     <HorizontalStack>
       <PressTarget
-        aria-label={`${group.label}, scores ${score}, ${describeOutcomes(group)}`}
+        aria-label={`${group.label}, scores ${score}, ${sample}`}
         onPress={onOpen}
         style={styles.spotButton}
       >
@@ -31,7 +32,7 @@ function RankedSpotRow({ group, score, isFirst, onOpen, onHunt }: RowProps): Rea
         <VerticalStack fills>
           <AppText variant="bodyStrong">{group.label}</AppText>
           <AppText variant="caption" color="caption">
-            {describeOutcomes(group)}
+            {sample}
           </AppText>
         </VerticalStack>
       </PressTarget>
