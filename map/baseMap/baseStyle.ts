@@ -2,11 +2,11 @@ import type { LayerSpecification, StyleSpecification } from 'maplibre-gl';
 import { mapPalette } from '../../src/theme/mapPalette';
 import { createGeometryLayers } from './geometryLayers';
 import { createLabelLayers } from './labelLayers';
-import { DETAIL_MAX_ZOOM, TILE_SIZE_PX, WORLD_MAX_ZOOM } from './packFormat';
+import { DETAIL_MAX_ZOOM, RELIEF_MAX_ZOOM, WORLD_MAX_ZOOM } from './packFormat';
 import { FADE_END_ZOOM, FADE_START_ZOOM, interpolateByZoom, type LayerOptions } from './styleExpressions';
 import { getTileUrlTemplate } from './tileLookup';
 
-const RELIEF_FADE_START_ZOOM = 7;
+const RELIEF_FADE_START_ZOOM = 6;
 const RELIEF_FADE_END_ZOOM = 10;
 
 function createGroundLayers(keepsDetail: boolean): LayerSpecification[] {
@@ -31,7 +31,7 @@ function createGroundLayers(keepsDetail: boolean): LayerSpecification[] {
 }
 
 /**
- * Returns the style of the bundled base map. With `keepsDetail`, roads, water and labels stay at every zoom;
+ * Returns the style of the bundled base map. With `keepsDetail`, roads, water and towns stay at every zoom;
  * without it, they fade to a plain ground by FADE_END_ZOOM.
  */
 export function createBaseStyle({ keepsDetail }: { keepsDetail: boolean }): StyleSpecification {
@@ -45,8 +45,7 @@ export function createBaseStyle({ keepsDetail }: { keepsDetail: boolean }): Styl
       relief: {
         type: 'raster',
         tiles: [getTileUrlTemplate('relief')],
-        tileSize: TILE_SIZE_PX,
-        maxzoom: WORLD_MAX_ZOOM,
+        maxzoom: RELIEF_MAX_ZOOM,
       },
       vector: { type: 'vector', tiles: [getTileUrlTemplate('vector')], maxzoom: DETAIL_MAX_ZOOM },
       overzoom: {

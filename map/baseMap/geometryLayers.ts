@@ -3,6 +3,8 @@ import { mapPalette } from '../../src/theme/mapPalette';
 import type { BoundaryKind, RoadKind } from './packFormat';
 import {
   createLayerBase,
+  FADE_END_ZOOM,
+  FADE_START_ZOOM,
   getFadingOpacity,
   interpolateByZoom,
   matchKind,
@@ -15,6 +17,8 @@ interface LineStyle {
   opacity: number;
   dashes?: number[];
 }
+
+const MAGNIFIED_WATER_OPACITY = 0.55;
 
 const SHORELINE_STYLE: LineStyle = {
   color: mapPalette.shoreline,
@@ -30,15 +34,15 @@ const RIVER_STYLE: LineStyle = {
 const LINE_STYLES: Record<BoundaryKind | RoadKind, LineStyle> = {
   county: {
     color: mapPalette.county,
-    width: interpolateByZoom([6, 0.4], [11, 1.2]),
-    opacity: 0.6,
+    width: interpolateByZoom([6, 0.5], [11, 1.4]),
+    opacity: 0.8,
     dashes: [4, 3],
   },
   state: {
     color: mapPalette.border,
-    width: interpolateByZoom([2, 0.4], [5, 0.9], [11, 1.8]),
-    opacity: 0.7,
-    dashes: [6, 1.5, 1.5, 1.5],
+    width: interpolateByZoom([2, 0.5], [4, 1], [11, 2]),
+    opacity: 0.85,
+    dashes: [8, 1.2, 1.5, 1.2],
   },
   country: {
     color: mapPalette.border,
@@ -63,7 +67,7 @@ const LINE_STYLES: Record<BoundaryKind | RoadKind, LineStyle> = {
   },
   highway: {
     color: mapPalette.highway,
-    width: interpolateByZoom([3, 0.2], [5, 0.6], [7, 1.4], [10, 2.6], [16, 8]),
+    width: interpolateByZoom([4, 0.25], [5, 0.6], [7, 1.4], [10, 2.6], [16, 8]),
     opacity: 0.9,
   },
 };
@@ -91,18 +95,23 @@ function createKindLayer(
   };
 }
 
-function createWaterLayers(options: LayerOptions, sourceLayer: 'ocean' | 'water'): LayerSpecification[] {
+function createWaterLayers(options: LayerOptions): LayerSpecification[] {
   return [
     {
-      ...createLayerBase(options, sourceLayer, 'fill'),
+      ...createLayerBase(options, 'water', 'fill'),
       type: 'fill',
       paint: {
         'fill-color': interpolateByZoom([4, mapPalette.ocean], [8, mapPalette.water]),
-        'fill-opacity': getFadingOpacity(options),
+        // Shorelines are approximate, so magnified water becomes a tint.
+        'fill-opacity': interpolateByZoom(
+          [11, 1],
+          [FADE_START_ZOOM, MAGNIFIED_WATER_OPACITY],
+          [FADE_END_ZOOM, options.keepsDetail ? MAGNIFIED_WATER_OPACITY : 0],
+        ),
       },
     },
     {
-      ...createLayerBase(options, sourceLayer, 'shoreline'),
+      ...createLayerBase(options, 'water', 'shoreline'),
       type: 'line',
       layout: { 'line-join': 'round' },
       paint: createLinePaint(options, SHORELINE_STYLE),
@@ -127,8 +136,7 @@ export function createGeometryLayers(options: LayerOptions): LayerSpecification[
       type: 'line',
       paint: createLinePaint(options, RIVER_STYLE),
     },
-    ...createWaterLayers(options, 'ocean'),
-    ...createWaterLayers(options, 'water'),
+    ...createWaterLayers(options),
     createKindLayer(options, 'boundary', 'county'),
     createKindLayer(options, 'boundary', 'state'),
     createKindLayer(options, 'boundary', 'country'),

@@ -5,6 +5,7 @@ import { BASE_IMAGE_IDS } from './baseImages';
 import type { LabelKind } from './packFormat';
 import {
   createLayerBase,
+  FADE_END_ZOOM,
   getFadingOpacity,
   interpolateByZoom,
   matchKind,
@@ -13,6 +14,15 @@ import {
 
 type SymbolLayout = SymbolLayerSpecification['layout'];
 type SymbolPaint = NonNullable<SymbolLayerSpecification['paint']>;
+
+const TOWN_POPULATION = 20_000;
+const CITY_POPULATION = 250_000;
+
+// A label along a line repeats across its whole tile, so its count doubles with each zoom past the last tile.
+const LINE_LABEL_MAX_ZOOMS: Record<LayerOptions['sourceId'], number> = {
+  vector: FADE_END_ZOOM,
+  overzoom: 11,
+};
 
 // MapLibre takes the font style from the first name; the browser slants the second, which is the bundled font.
 const ITALIC_FONT_STACK = [`${fontFamilies.medium}Italic`, fontFamilies.medium];
@@ -23,12 +33,14 @@ const REGION_LAYOUT: SymbolLayout = {
   'text-letter-spacing': 0.2,
 };
 
-const AREA_LABEL_STYLES: Record<LabelKind, { color: string; layout: SymbolLayout }> = {
+const AREA_LABEL_STYLES: Record<LabelKind, { color: string; layout: SymbolLayout; maxzoom?: number }> = {
   country: {
+    maxzoom: 6,
     color: mapPalette.villageLabel,
     layout: { ...REGION_LAYOUT, 'text-size': interpolateByZoom([1, 10], [5, 14]) },
   },
   state: {
+    maxzoom: 6,
     color: mapPalette.regionLabel,
     layout: { ...REGION_LAYOUT, 'text-size': interpolateByZoom([3, 9], [6, 14]) },
   },
@@ -45,6 +57,7 @@ const AREA_LABEL_STYLES: Record<LabelKind, { color: string; layout: SymbolLayout
     layout: { 'text-font': ITALIC_FONT_STACK, 'text-size': interpolateByZoom([3, 11], [10, 13]) },
   },
   terrain: {
+    maxzoom: 8,
     color: mapPalette.terrainLabel,
     layout: { 'text-font': ITALIC_FONT_STACK, 'text-size': 12, 'text-letter-spacing': 0.1 },
   },
@@ -62,9 +75,10 @@ function createLabelPaint(options: LayerOptions, color: SymbolPaint['text-color'
 }
 
 function createAreaLabelLayer(options: LayerOptions, kind: LabelKind): SymbolLayerSpecification {
-  const { color, layout } = AREA_LABEL_STYLES[kind];
+  const { color, layout, ...zoomLimit } = AREA_LABEL_STYLES[kind];
   return {
     ...createLayerBase(options, 'label', kind),
+    ...zoomLimit,
     type: 'symbol',
     filter: ['all', matchKind(kind), ['>=', ['zoom'], ['get', 'minZoom']]],
     layout: {
@@ -82,6 +96,7 @@ function createRiverLabelLayer(options: LayerOptions): SymbolLayerSpecification 
     ...createLayerBase(options, 'river', 'label'),
     type: 'symbol',
     minzoom: 6,
+    maxzoom: LINE_LABEL_MAX_ZOOMS[options.sourceId],
     layout: {
       'symbol-placement': 'line',
       'symbol-spacing': 320,
@@ -99,6 +114,7 @@ function createShieldLayer(options: LayerOptions): SymbolLayerSpecification {
   return {
     ...createLayerBase(options, 'road', 'shield'),
     type: 'symbol',
+    maxzoom: LINE_LABEL_MAX_ZOOMS[options.sourceId],
     filter: [
       'all',
       ['has', 'shield'],
@@ -129,13 +145,13 @@ function createTownLayer(options: LayerOptions): SymbolLayerSpecification {
     layout: {
       'symbol-sort-key': ['-', ['get', 'population']],
       'icon-image': BASE_IMAGE_IDS.townDot,
-      'icon-size': ['step', ['get', 'population'], 0.8, 20_000, 1],
+      'icon-size': ['step', ['get', 'population'], 0.8, TOWN_POPULATION, 1],
       'text-field': ['get', 'name'],
       'text-font': [fontFamilies.medium],
       'text-size': interpolateByZoom(
         [4, 11.5],
-        [7, ['step', ['get', 'population'], 11.5, 20_000, 13.5, 250_000, 15]],
-        [11, ['step', ['get', 'population'], 14, 20_000, 16, 250_000, 18]],
+        [7, ['step', ['get', 'population'], 11.5, TOWN_POPULATION, 13.5, CITY_POPULATION, 15]],
+        [11, ['step', ['get', 'population'], 14, TOWN_POPULATION, 16, CITY_POPULATION, 18]],
       ),
       'text-variable-anchor': ['bottom', 'top', 'left', 'right'],
       'text-radial-offset': 0.5,
@@ -145,7 +161,7 @@ function createTownLayer(options: LayerOptions): SymbolLayerSpecification {
       'step',
       ['get', 'population'],
       mapPalette.villageLabel,
-      20_000,
+      TOWN_POPULATION,
       mapPalette.townLabel,
     ]),
   };

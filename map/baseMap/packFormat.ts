@@ -11,12 +11,12 @@ export interface TileAddress {
 /** Base64 tile data by tile key. Vector tiles are deflated MVT; relief tiles are WebP. */
 export type TilePack = Record<string, string>;
 
-export type VectorLayerName = 'ocean' | 'water' | 'river' | 'urban' | 'boundary' | 'road' | 'town' | 'label';
+export type VectorLayerName = 'water' | 'river' | 'urban' | 'boundary' | 'road' | 'town' | 'label';
 export type BoundaryKind = 'country' | 'state' | 'county';
 export type RoadKind = 'highway' | 'primary' | 'secondary' | 'unpaved';
 export type LabelKind = BoundaryKind | 'water' | 'terrain';
 
-export const TILE_SIZE_PX = 512;
+export const RELIEF_MAX_ZOOM = 4;
 export const WORLD_MAX_ZOOM = 5;
 export const DETAIL_MIN_ZOOM = WORLD_MAX_ZOOM + 1;
 export const DETAIL_MAX_ZOOM = 8;
