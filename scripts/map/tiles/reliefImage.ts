@@ -29,7 +29,7 @@ const TINT_STOPS = [
 ] as const;
 
 /** Returns the RGB tint for `red` in [0, 255], interpolated between TINT_STOPS. */
-export function getLandTint(red: number): number[] {
+function getLandTint(red: number): number[] {
   const upperIndex = Math.max(
     1,
     TINT_STOPS.findIndex(stop => stop.red >= red),
