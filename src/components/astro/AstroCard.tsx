@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { listSolunarPeriods } from '../../domain/astronomy/solunarPeriods';
 import { formatTimeSpan, formatZonedTime } from '../../domain/time/timeLabels';
 import { useIsPro } from '../../hooks/storeHooks';
-import { MoonDisc } from '../artwork/MoonDisc';
+import { MoonPhaseDisc } from '../artwork/MoonPhaseDisc';
 import { AppText } from '../common/AppText';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -32,7 +32,7 @@ export function AstroCard({ astro, timeZone, markedSpan, periodNotice }: Props):
   return (
     <SurfaceCard>
       <HorizontalStack gap={12}>
-        <MoonDisc moonPhase={astro.moonPhase} size={40} />
+        <MoonPhaseDisc moonPhase={astro.moonPhase} size={40} />
         <HorizontalStack fills wraps gap={4} style={styles.spread}>
           <VerticalStack>
             <AppText variant="heading">{astro.phaseName}</AppText>

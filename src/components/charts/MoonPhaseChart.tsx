@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatSample, formatSuccessPct, getSuccessPct } from '../../domain/patterns/successRates';
-import { MoonDisc } from '../artwork/MoonDisc';
+import { MoonPhaseDisc } from '../artwork/MoonPhaseDisc';
 import { AppText } from '../common/AppText';
 import { PressTarget } from '../common/PressTarget';
 import {
@@ -29,7 +29,7 @@ export function MoonPhaseChart({ groups, bestGroup, onSelectGroup }: RateChartPr
             fraction={getSuccessPct(group) / 100}
             color={getGroupFillColor(group, group === bestGroup)}
           >
-            <MoonDisc moonPhase={moonBand / groups.length} size={30} />
+            <MoonPhaseDisc moonPhase={moonBand / groups.length} size={30} />
           </ProgressRing>
           <AppText variant="title" color={getGroupTextColor(group)} style={styles.rate}>
             {group.tripCount === 0 ? '–' : formatSuccessPct(group)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { findUpcomingPeriod, type SolunarPeriod } from '../../domain/astronomy/solunarPeriods';
+import { findUpcomingPeriod, type FeedingPeriod } from '../../domain/astronomy/solunarPeriods';
 import { formatDurationMs, formatZonedTime } from '../../domain/time/timeLabels';
 import { getElapsedMs, offsetDate, toZonedDate } from '../../domain/time/zonedTime';
 import { useGetAstroQuery } from '../../store/tripEndpoints';
@@ -13,7 +13,7 @@ interface Props {
   now: IsoInstant;
 }
 
-function describePeriod({ kind, start, end }: SolunarPeriod, timeZone: string, now: IsoInstant): string {
+function describePeriod({ kind, start, end }: FeedingPeriod, timeZone: string, now: IsoInstant): string {
   if (start <= now) return `${kind} period now, until ${formatZonedTime(end, timeZone)}`;
   return `${kind} period in ${formatDurationMs(getElapsedMs(now, start))}`;
 }

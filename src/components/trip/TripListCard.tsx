@@ -11,7 +11,7 @@ import { toZonedDate } from '../../domain/time/zonedTime';
 import { useUnitSystem } from '../../hooks/storeHooks';
 import { FIXED_LAYOUT_FONT_SCALE } from '../../theme';
 import type { TripListItem } from '../../types/readModels';
-import { MoonDisc } from '../artwork/MoonDisc';
+import { MoonPhaseDisc } from '../artwork/MoonPhaseDisc';
 import { AppText } from '../common/AppText';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
@@ -84,7 +84,7 @@ export const TripListCard = memo(function TripListCard({ item }: { item: TripLis
           </HorizontalStack>
         )}
       </VerticalStack>
-      <MoonDisc moonPhase={moonPhase} size={24} />
+      <MoonPhaseDisc moonPhase={moonPhase} size={24} />
     </PressTarget>
   );
 });

@@ -7,7 +7,7 @@ import { formatTimeSpan, formatZonedDay, formatZonedTime } from '../../domain/ti
 import { toZonedClockTime, toZonedDate } from '../../domain/time/zonedTime';
 import type { TripSpan } from '../../domain/trip/tripTimes';
 import type { Coordinates, IsoInstant } from '../../types/entities';
-import { MoonDisc } from '../artwork/MoonDisc';
+import { MoonPhaseDisc } from '../artwork/MoonPhaseDisc';
 import { AppText } from '../common/AppText';
 import { HorizontalStack } from '../common/Stacks';
 
@@ -23,7 +23,7 @@ export function TripTimeCaption({ span: { startAt, endAt, timeZone }, location, 
   const sunEventAt = location && computeAstro({ ...location, date, timeZone })[sunEvent];
   return (
     <HorizontalStack>
-      <MoonDisc moonPhase={computeMoonPhase(date, timeZone)} size={17} />
+      <MoonPhaseDisc moonPhase={computeMoonPhase(date, timeZone)} size={17} />
       <AppText variant="caption" color="caption" style={styles.text}>
         {joinDetails([
           formatZonedDay(startAt, timeZone, now),

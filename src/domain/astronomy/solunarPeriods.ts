@@ -1,10 +1,10 @@
 import type { Astro, IsoInstant, TimeWindow } from '../../types/entities';
 
-export interface SolunarPeriod extends TimeWindow {
+export interface FeedingPeriod extends TimeWindow {
   kind: 'Major' | 'Minor';
 }
 
-export function listSolunarPeriods({ majorWindows, minorWindows }: Astro): SolunarPeriod[] {
+export function listSolunarPeriods({ majorWindows, minorWindows }: Astro): FeedingPeriod[] {
   return [
     ...majorWindows.map(window => ({ ...window, kind: 'Major' as const })),
     ...minorWindows.map(window => ({ ...window, kind: 'Minor' as const })),
@@ -12,7 +12,7 @@ export function listSolunarPeriods({ majorWindows, minorWindows }: Astro): Solun
 }
 
 /** Returns the period under way at `now`, else the next one. */
-export function findUpcomingPeriod(days: Astro[], now: IsoInstant): SolunarPeriod | null {
+export function findUpcomingPeriod(days: Astro[], now: IsoInstant): FeedingPeriod | null {
   const periods = days.flatMap(listSolunarPeriods).filter(period => period.end > now);
   return periods.sort((first, second) => Date.parse(first.start) - Date.parse(second.start))[0] ?? null;
 }

@@ -18,7 +18,7 @@ function createLitPath(moonPhase: number): string {
   return `M50 0A50 50 0 0 ${Number(isWaxing)} 50 100A${Math.abs(terminatorRadius).toFixed(2)} 50 0 0 ${terminatorSweep} 50 0Z`;
 }
 
-export function MoonDisc({ moonPhase, size }: Props): ReactElement {
+export function MoonPhaseDisc({ moonPhase, size }: Props): ReactElement {
   return (
     <View aria-hidden>
       <Svg width={size} height={size} viewBox="-1 -1 102 102">
