@@ -28,6 +28,7 @@ export function checkFontFiles(): void {
 export function checkMapAssets(): void {
   const pagePath = `${MAP_ASSET_DIRECTORY}/index.html`;
   assertFileExists(pagePath, 'the map WebView');
+  assertFileExists(`${MAP_ASSET_DIRECTORY}/tiles`, pagePath);
   for (const [, url] of readFileSync(pagePath, 'utf8').matchAll(
     /<(?:script|link)\b[^>]* (?:src|href)="(?!data:)(.+?)"/g,
   )) {

@@ -1,13 +1,15 @@
 import { DarkTheme, type Theme } from '@react-navigation/native';
-import { configureFonts, MD3DarkTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, type ProviderProps } from 'react-native-paper';
 import { applyOpacity, palette } from './palette';
 import { fontFamilies } from './typeScale';
 
-export const paperTheme: MD3Theme = {
-  ...MD3DarkTheme,
+// MD3DarkTheme is not extended, because Paper's Babel plugin cannot map that import and bundles every component.
+// Paper does not merge `colors` with its defaults: add here any other color that a new Paper component reads.
+export const paperTheme: ProviderProps['theme'] = {
+  version: 3,
+  dark: true,
   fonts: configureFonts({ config: { fontFamily: fontFamilies.medium, fontWeight: 'normal' } }),
   colors: {
-    ...MD3DarkTheme.colors,
     ...palette,
     onBackground: palette.onSurface,
     onSecondaryContainer: palette.onSurface,
