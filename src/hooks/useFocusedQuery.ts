@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { TypedUseQuery } from '@reduxjs/toolkit/query/react';
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 import type { runServiceCall } from '../store/runServiceCall';
 
 interface FocusedQueryResult<Data> {
@@ -17,7 +17,10 @@ export function useFocusedQuery<Data, Argument>(
   useQuery: TypedUseQuery<Data, Argument, typeof runServiceCall>,
   argument: NoInfer<Argument>,
 ): FocusedQueryResult<Data> {
-  const { data, isError, refetch } = useQuery(argument, { skip: !useIsFocused() });
+  const isFocused = useIsFocused();
+  // On return to the screen, the last data is painted before the query runs again.
+  const isFocusedDeferred = useDeferredValue(isFocused);
+  const { data, isError, refetch } = useQuery(argument, { skip: !isFocused || !isFocusedDeferred });
   const [lastData, setLastData] = useState(data);
   if (data !== undefined && data !== lastData) setLastData(data);
   return { data: lastData, isError, refetch };

@@ -17,7 +17,8 @@ export function ChartCanvas({ height, children }: Props): ReactElement {
   return (
     <View
       testID="chart-canvas"
-      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width)}
+      // A hidden screen reports a width of 0, which would unmount the chart.
+      onLayout={event => setMeasuredWidth(event.nativeEvent.layout.width || measuredWidth)}
       style={[styles.canvas, { height }]}
     >
       {width > 0 && (

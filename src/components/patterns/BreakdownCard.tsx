@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { describeBreakdown } from '../../domain/patterns/findings';
 import { findBestGroup } from '../../domain/patterns/successRates';
 import { useFocusedQuery } from '../../hooks/useFocusedQuery';
@@ -29,7 +29,7 @@ const VALUE_NAMES: Record<PatternDimension, string> = {
   tactic: 'tactics',
 };
 
-function BreakdownContent({
+const BreakdownContent = memo(function BreakdownContent({
   dimension,
   scope,
   totals,
@@ -49,7 +49,7 @@ function BreakdownContent({
       {dimension === 'moon' ? <MoonPhaseChart {...chartProps} /> : <RateBarChart {...chartProps} />}
     </>
   );
-}
+});
 
 export function BreakdownCard(props: Props): ReactElement {
   const { dimension, scope } = props;

@@ -72,7 +72,7 @@ function CountingRulesFootnote({ scope, totals }: Props): ReactElement {
   );
 }
 
-export function PatternCardList(props: Props): ReactElement {
+export const PatternCardList = memo(function PatternCardList(props: Props): ReactElement {
   // Each card runs its query when it mounts, so the cards below the fold do not delay the first paint.
   return (
     <FlatList
@@ -87,7 +87,7 @@ export function PatternCardList(props: Props): ReactElement {
       contentContainerStyle={styles.content}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: GUTTER, paddingBottom: GUTTER, gap: 12 },
