@@ -7,7 +7,9 @@ import { useUpgradePrompt } from './useUpgradePrompt';
 
 /** Returns Infinity for Pro. */
 export function useRemainingTripCount(): number {
-  const { data: usedCount = 0 } = useCountFreeTripsUsedQuery();
+  const { usedCount } = useCountFreeTripsUsedQuery(undefined, {
+    selectFromResult: ({ data }) => ({ usedCount: data ?? 0 }),
+  });
   return getRemainingCount(usedCount, FREE_TRIP_LIMIT, useIsPro());
 }
 

@@ -9,12 +9,13 @@ import { TabScreenLayout } from '../components/common/TabScreenLayout';
 import { PositionFailureNotice } from '../components/location/PositionFailureNotice';
 import { toSpotOption } from '../components/spot/toSpotOption';
 import { TodayConditions } from '../components/today/TodayConditions';
+import { useFocusedQuery } from '../hooks/useFocusedQuery';
 import { useTodayLocation } from '../hooks/useTodayLocation';
 import type { TabScreenProps } from '../navigation/routeParams';
 import { useListSpotsQuery } from '../store/spotEndpoints';
 
 export function TodayScreen({ navigation }: TabScreenProps<'Today'>): ReactElement {
-  const spotsQuery = useListSpotsQuery();
+  const spotsQuery = useFocusedQuery(useListSpotsQuery, undefined);
   const spots = spotsQuery.data ?? [];
   const { location, isLocating, requestedStatus, selectLocation } = useTodayLocation(spots);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ActionButton } from '../components/common/ActionButton';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { DeleteRecordButton } from '../components/common/DeleteRecordButton';
 import { HeroScrollLayout } from '../components/common/HeroScrollLayout';
 import { IconAction } from '../components/common/IconAction';
@@ -15,6 +16,7 @@ import { TripConditions } from '../components/trip/TripConditions';
 import { DIAGRAM_HEIGHT, TripDetailHeader } from '../components/trip/TripDetailHeader';
 import { TripProgressCard } from '../components/trip/TripProgressCard';
 import { TripSetupCard } from '../components/trip/TripSetupCard';
+import { TripWeatherCard } from '../components/weather/TripWeatherCard';
 import { formatLocationName } from '../domain/geography';
 import { describeTripDeletion } from '../domain/trip/tripDeletion';
 import { isTripInProgress } from '../domain/trip/tripTimes';
@@ -50,24 +52,27 @@ function TripDetailContent({ detail }: { detail: TripDetail }): ReactElement {
         <TripDetailHeader detail={detail} records={records} now={now} />
         {isTripInProgress(trip, now) && <TripProgressCard trip={trip} now={now} />}
         <RecordTimeline trip={trip} records={records} />
-        <TripConditions detail={detail} now={now} />
-        <TripSetupCard trip={trip} />
-        <NotesCard notes={trip.notes} />
-        {photos.length > 0 && (
-          <LabelledSection label="Photos">
-            <PhotoStrip photos={photos} />
-          </LabelledSection>
-        )}
-        <ActionButton
-          label="Hunt here again"
-          icon="repeat"
-          onPress={() => startTrip({ templateTripId: trip.id })}
-        />
-        <DeleteRecordButton
-          noun="trip"
-          message={describeTripDeletion(detail)}
-          deleteRecord={() => deleteTrip(trip.id).unwrap()}
-        />
+        <TripWeatherCard trip={trip} weather={detail.weather} />
+        <DeferredContent>
+          <TripConditions detail={detail} now={now} />
+          <TripSetupCard trip={trip} />
+          <NotesCard notes={trip.notes} />
+          {photos.length > 0 && (
+            <LabelledSection label="Photos">
+              <PhotoStrip photos={photos} />
+            </LabelledSection>
+          )}
+          <ActionButton
+            label="Hunt here again"
+            icon="repeat"
+            onPress={() => startTrip({ templateTripId: trip.id })}
+          />
+          <DeleteRecordButton
+            noun="trip"
+            message={describeTripDeletion(detail)}
+            deleteRecord={() => deleteTrip(trip.id).unwrap()}
+          />
+        </DeferredContent>
       </HeroScrollLayout>
       <AddRecordBar trip={trip} photos={photos} />
     </>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeferredContent } from '../components/common/DeferredContent';
 import { RecordLoader } from '../components/common/RecordLoader';
 import { ChoiceField } from '../components/form/ChoiceField';
 import { EditorLayout } from '../components/form/EditorLayout';
@@ -47,9 +48,11 @@ function TripForm({ data, navigation, route }: Props & { data: TripEditorData })
       <ChoiceField name="method" label="Method" options={HUNTING_METHODS} keepsSelection />
       <SetupSection />
       <ConditionsSection storedRecords={storedRecords} isInitiallyExpanded={route.params.opensWeather} />
-      <TacticsSection latestTrips={data.latestTrips} />
-      <NotesField placeholder="How you got in, what you heard, what you'd change" />
-      <PhotosField />
+      <DeferredContent>
+        <TacticsSection latestTrips={data.latestTrips} />
+        <NotesField placeholder="How you got in, what you heard, what you'd change" />
+        <PhotosField />
+      </DeferredContent>
     </EditorLayout>
   );
 }

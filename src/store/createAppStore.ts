@@ -29,7 +29,7 @@ export function createAppStore({ context, settings, proAccess }: StartupSnapshot
         immutableCheck: false,
         serializableCheck: false,
       }).concat(journalApi.middleware, weatherApi.middleware),
-    // The default batching waits for an animation frame, which would add a frame to every local read.
-    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'tick' } }),
+    // Results that arrive together render once, without the default wait for an animation frame.
+    enhancers: getDefaultEnhancers => getDefaultEnhancers({ autoBatch: { type: 'timer', timeout: 0 } }),
   });
 }

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
+import { useFocusedQuery } from '../../hooks/useFocusedQuery';
 import { useListSpotLatestTripsQuery, useListSpotsQuery } from '../../store/spotEndpoints';
 import type { SpotWithTripCount } from '../../types/readModels';
 import { FloatingAddButton } from '../common/FloatingAddButton';
@@ -12,7 +13,7 @@ import { SpotListCard } from './SpotListCard';
 export function SpotList(): ReactElement {
   const navigation = useNavigation();
   const addSpot = (): void => navigation.navigate('SpotEditor', {});
-  const { data: latestTrips = [] } = useListSpotLatestTripsQuery();
+  const { data: latestTrips = [] } = useFocusedQuery(useListSpotLatestTripsQuery, undefined);
 
   function renderSpot({ item: spot }: { item: SpotWithTripCount }): ReactElement {
     return <SpotListCard spot={spot} latestTrip={latestTrips.find(({ spotId }) => spotId === spot.id)} />;
@@ -27,7 +28,7 @@ export function SpotList(): ReactElement {
     />
   );
   return (
-    <QueryContent query={useListSpotsQuery()}>
+    <QueryContent query={useFocusedQuery(useListSpotsQuery, undefined)}>
       {spots => (
         <>
           <FlashList

@@ -8,7 +8,6 @@ import { AstroCard } from '../astro/AstroCard';
 import { WeatherTimelineChart } from '../charts/WeatherTimelineChart';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { LockedConditionsCards } from '../pro/LockedConditionsCards';
-import { TripWeatherCard } from '../weather/TripWeatherCard';
 
 export function TripConditions({ detail, now }: { detail: TripDetail; now: IsoInstant }): ReactElement {
   const { trip, weather, weatherPoints, astro } = detail;
@@ -17,7 +16,6 @@ export function TripConditions({ detail, now }: { detail: TripDetail; now: IsoIn
   const openEndAt = isTripInProgress(trip, now) ? now : trip.startAt;
   return (
     <>
-      <TripWeatherCard trip={trip} weather={weather} />
       <AstroCard
         astro={astro}
         timeZone={trip.timeZone}
