@@ -21,6 +21,8 @@ interface Props {
 }
 
 const FREE_CARD_ID: PatternCardId = 'wind';
+// The footnote is a row because a list footer would show before the cards above it have mounted.
+const ROW_IDS = [...PATTERN_CARD_IDS, 'footnote'] as const;
 
 const PatternListItem = memo(function PatternListItem({
   cardId,
@@ -73,16 +75,21 @@ function CountingRulesFootnote({ scope, totals }: Props): ReactElement {
 }
 
 export const PatternCardList = memo(function PatternCardList(props: Props): ReactElement {
-  // Each card runs its query when it mounts, so the cards below the fold do not delay the first paint.
+  // Each card runs its query when it mounts, so only the first card delays the first paint.
   return (
     <FlatList
       testID="pattern-cards"
-      data={PATTERN_CARD_IDS}
-      keyExtractor={cardId => cardId}
-      renderItem={({ item }) => <PatternListItem cardId={item} {...props} />}
+      data={ROW_IDS}
+      keyExtractor={rowId => rowId}
+      renderItem={({ item }) =>
+        item === 'footnote' ? (
+          <CountingRulesFootnote {...props} />
+        ) : (
+          <PatternListItem cardId={item} {...props} />
+        )
+      }
       ListHeaderComponent={<SampleNotice {...props} />}
-      ListFooterComponent={<CountingRulesFootnote {...props} />}
-      initialNumToRender={2}
+      initialNumToRender={1}
       maxToRenderPerBatch={2}
       contentContainerStyle={styles.content}
     />

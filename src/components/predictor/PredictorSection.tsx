@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { countMissingTrips, rankSpotsByScore, toFactorKeys } from '../../domain/patterns/predictor';
 import { useIsPro } from '../../hooks/storeHooks';
 import { useFocusedQuery } from '../../hooks/useFocusedQuery';
@@ -30,6 +30,8 @@ function UnlockedPredictor({ observedConditions, children }: Props): ReactElemen
   const factorKeys = { ...observedKeys, ...overrides };
   const hasEnoughHistory =
     historyQuery.data !== undefined && countMissingTrips(historyQuery.data.totals) === 0;
+  // The ranking is below the fold, so it renders after the score is painted.
+  const showsRanking = useDeferredValue(hasEnoughHistory);
 
   /** Selecting the observed key removes the override, so that the factor follows later observations. */
   function changeFactor(factor: PredictorFactor, key: string | null): void {
@@ -56,7 +58,7 @@ function UnlockedPredictor({ observedConditions, children }: Props): ReactElemen
         }
       </QueryCardContent>
       {children}
-      {historyQuery.data && hasEnoughHistory && (
+      {historyQuery.data && showsRanking && (
         <SpotRanking rankedSpots={rankSpotsByScore(historyQuery.data, factorKeys)} />
       )}
     </>
