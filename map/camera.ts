@@ -58,6 +58,11 @@ export function easeToTarget(
   const { center = map.getCenter(), zoom = map.getZoom() } = toCameraOptions(map, target, insets);
   const animate = map.getBounds().contains(center) && Math.abs(zoom - map.getZoom()) <= MAX_EASED_ZOOM_DELTA;
   map.easeTo({ center, zoom, animate, duration: EASE_DURATION_MS }, { originalEvent });
+  if (!map.isEasing()) return;
+
+  // An ease aims at the pixel that was central when it started, so after a resize it would end off centre.
+  const resizeSubscription = map.on('resize', () => map.jumpTo({ center, zoom }, { originalEvent }));
+  map.once('moveend', () => resizeSubscription.unsubscribe());
 }
 
 /** Pans up as far as needed for `point` to clear the native view that covers the bottom of the page. */
@@ -65,7 +70,8 @@ export async function revealPoint(map: MapLibreMap, point: Coordinates, insets: 
   if (map.isMoving()) await map.once('moveend');
   const lowestY = map.getContainer().clientHeight - insets.bottom - VERTICAL_PADDING;
   const overlap = map.project(toPosition(point)).y - lowestY;
-  if (overlap > 0 && isInView(map, point)) map.panBy([0, overlap], { duration: EASE_DURATION_MS });
+  const hasRoom = lowestY > insets.top;
+  if (overlap > 0 && hasRoom && isInView(map, point)) map.panBy([0, overlap], { duration: EASE_DURATION_MS });
 }
 
 /** Reports the end of every move. A gesture is also reported as it goes, so that the picker's readout follows it. */

@@ -117,6 +117,16 @@ for (const firstKind of ['spot', 'harvest']) {
   });
 }
 
+test('reports a record that lies under the pin of a spot 3 m away', async ({ page }) => {
+  await openMapPage(page, { pins: [createPin('spot', 'spot'), { ...createPin('covered'), lat: 44.38003 }] });
+
+  await page.locator('canvas').tap();
+
+  await expect
+    .poll(() => listPageMessages(page, 'pinsPressed'))
+    .toMatchObject([{ pinIds: ['spot', 'covered'] }]);
+});
+
 test('zooms to stand level on a press of a distant cluster', async ({ page }) => {
   await openMapPage(page, { zoom: 11, pins: [createPin('first'), createPin('second')] });
 
@@ -125,6 +135,22 @@ test('zooms to stand level on a press of a distant cluster', async ({ page }) =>
   await expect
     .poll(() => listPageMessages(page, 'cameraMoved'))
     .toContainEqual({ type: 'cameraMoved', center: CENTER, zoom: 16, isGesture: true });
+});
+
+test('ends a move on its target when the view is resized during it', async ({ page }) => {
+  const center = { lat: 44.381, lon: -91.751 };
+  await openMapPage(page);
+  await page.evaluate(() => {
+    window.addEventListener('message', () =>
+      setTimeout(() => document.getElementById('map').style.setProperty('bottom', '200px')),
+    );
+  });
+
+  await sendAppMessage(page, { type: 'moveCamera', target: { center } });
+
+  await expect
+    .poll(() => listPageMessages(page, 'cameraMoved'))
+    .toContainEqual(expect.objectContaining({ center }));
 });
 
 test('reports a held touch as a long press at its coordinates', async ({ page, context }) => {

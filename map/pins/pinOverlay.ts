@@ -1,5 +1,5 @@
 import type { Feature } from 'geojson';
-import type { Map as MapLibreMap, MapGeoJSONFeature, Point } from 'maplibre-gl';
+import { Point, type Map as MapLibreMap, type MapGeoJSONFeature } from 'maplibre-gl';
 import type { MapPin, PinIcon, PinKind } from '../../src/domain/map/mapMessages';
 import { palette } from '../../src/theme/palette';
 import type { Coordinates } from '../../src/types/entities';
@@ -32,6 +32,8 @@ interface PinOverlay {
 
 /** Extends a 32 px pin to a 48 px target. */
 const HIT_SLOP_PIXELS = 11;
+/** Symbols this close together cover each other, so a press selects them all. */
+const OVERLAP_PIXELS = 20;
 
 function createPinFeature(pin: MapPin, coveredCount = 0): Feature {
   const { lat, lon, ...properties } = pin;
@@ -96,26 +98,34 @@ export function createPinOverlay(map: MapLibreMap): PinOverlay {
     return leaves.flatMap(leaf => pinsById.get(leaf.properties?.id) ?? []);
   }
 
+  function projectFeature(feature: Feature): Point {
+    return map.project(toPosition(getFeatureCoordinates(feature)));
+  }
+
+  /** Returns the symbols within reach of a press, nearest first. */
+  function listFeaturesNear(screenPoint: Point): MapGeoJSONFeature[] {
+    const slop = new Point(HIT_SLOP_PIXELS, HIT_SLOP_PIXELS);
+    return map
+      .queryRenderedFeatures([screenPoint.sub(slop), screenPoint.add(slop)], { layers: PIN_ICON_LAYER_IDS })
+      .sort(
+        (first, second) => projectFeature(first).dist(screenPoint) - projectFeature(second).dist(screenPoint),
+      );
+  }
+
   async function findPinHit(screenPoint: Point): Promise<PinHit | null> {
-    const { x, y } = screenPoint;
-    const getDistance = (feature: Feature): number =>
-      map.project(toPosition(getFeatureCoordinates(feature))).dist(screenPoint);
-    const [feature] = map
-      .queryRenderedFeatures(
-        [
-          [x - HIT_SLOP_PIXELS, y - HIT_SLOP_PIXELS],
-          [x + HIT_SLOP_PIXELS, y + HIT_SLOP_PIXELS],
-        ],
-        { layers: PIN_ICON_LAYER_IDS },
-      )
-      .sort((first, second) => getDistance(first) - getDistance(second));
-    if (!feature) return null;
+    const features = listFeaturesNear(screenPoint);
+    const [nearestFeature] = features;
+    if (!nearestFeature) return null;
+    const overlappingFeatures = features.filter(
+      feature => projectFeature(feature).dist(projectFeature(nearestFeature)) <= OVERLAP_PIXELS,
+    );
     // The geometry of a rendered feature is rounded to its tile's grid.
-    const { lat, lon } = pinsById.get(feature.properties.id) ?? getFeatureCoordinates(feature);
+    const { lat, lon } = pinsById.get(nearestFeature.properties.id) ?? getFeatureCoordinates(nearestFeature);
     return {
-      pins: await listFeaturePins(feature),
+      pins: (await Promise.all(overlappingFeatures.map(listFeaturePins))).flat(),
       point: { lat, lon },
-      isOverviewCluster: feature.source === 'overviewPins' && Boolean(feature.properties.cluster),
+      isOverviewCluster:
+        nearestFeature.source === 'overviewPins' && Boolean(nearestFeature.properties.cluster),
     };
   }
 

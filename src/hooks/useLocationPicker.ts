@@ -1,4 +1,5 @@
 import { useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { findNearestWithin, measureDistanceMeters } from '../domain/geography';
 import {
   chooseOpeningTarget,
@@ -64,6 +65,7 @@ export function useLocationPicker(
   function chooseLocation(newLocation: PickedLocation): void {
     setChosenLocation(newLocation);
     entry.supersedeText();
+    Keyboard.dismiss();
     position.dismissRequest();
   }
 
