@@ -1,5 +1,5 @@
-import type { Database } from 'sql.js';
-import type { SqlDriver, SqlRow } from '../../src/types/capabilities/storage';
+import type { Database, Statement } from 'sql.js';
+import type { SqlDriver, SqlRow, SqlValue } from '../../src/types/capabilities/storage';
 import type { Scenario } from '../scenario';
 
 // sql.js has these, but the phone's SQLite build does not.
@@ -8,6 +8,19 @@ const UNSUPPORTED_SQL_PATTERN =
 
 export const WRITE_STATEMENT_PATTERN = /^\s*(insert|replace|update|delete|create|vacuum)/i;
 
+/** Reads the column names once, where getAsObject would decode them for every row. */
+function readRows(statement: Statement): SqlRow[] {
+  const columnNames = statement.getColumnNames();
+  const rows: SqlRow[] = [];
+  while (statement.step()) {
+    const values = statement.get() as SqlValue[];
+    const row: SqlRow = {};
+    columnNames.forEach((name, index) => (row[name] = values[index] ?? null));
+    rows.push(row);
+  }
+  return rows;
+}
+
 export function createSqlJsDriver(database: Database): SqlDriver {
   return {
     async execute(sql, parameters) {
@@ -15,9 +28,7 @@ export function createSqlJsDriver(database: Database): SqlDriver {
         throw new Error(`nitro-sqlite does not support this SQL: ${sql}`);
       const statement = database.prepare(sql, [...parameters]);
       try {
-        const rows: SqlRow[] = [];
-        while (statement.step()) rows.push(statement.getAsObject() as SqlRow);
-        return rows;
+        return readRows(statement);
       } finally {
         statement.free();
       }

@@ -8,7 +8,7 @@ import { HorizontalStack, VerticalStack } from '../components/common/Stacks';
 import { StackScreenLayout } from '../components/common/StackScreenLayout';
 import { SurfaceCard } from '../components/common/SurfaceCard';
 import { PrivacySection } from '../components/settings/PrivacySection';
-import { RowGroup } from '../components/settings/RowGroup';
+import { RowGroup } from '../components/common/RowGroup';
 import { RELEASE_VERSION } from '../data/releaseVersion';
 import { CREDITS } from '../data/credits';
 

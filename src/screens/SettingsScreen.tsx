@@ -11,7 +11,7 @@ import { DeleteAllButton } from '../components/settings/DeleteAllButton';
 import { ExportRow } from '../components/settings/ExportRow';
 import { PreferencesSection } from '../components/settings/PreferencesSection';
 import { RestoreRow } from '../components/settings/RestoreRow';
-import { RowGroup } from '../components/settings/RowGroup';
+import { RowGroup } from '../components/common/RowGroup';
 import { RELEASE_VERSION } from '../data/releaseVersion';
 import type { RootScreenProps } from '../navigation/routeParams';
 import { useCountRecordsQuery } from '../store/journalDataEndpoints';

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { formatInteger } from '../../domain/text';
 import { AppText } from './AppText';
 
 interface Props {
@@ -18,6 +19,10 @@ export function CaptionedFigure({ value, caption, style }: Props): ReactElement 
       </AppText>
     </View>
   );
+}
+
+export function CountFigure({ count, noun }: { count: number; noun: string }): ReactElement {
+  return <CaptionedFigure value={formatInteger(count)} caption={count === 1 ? noun : `${noun}s`} />;
 }
 
 const styles = StyleSheet.create({

@@ -24,6 +24,15 @@ export const CARD_STYLE = {
   backgroundColor: palette.surface,
 };
 
+export const CARD_ROW_STYLE: ViewStyle = {
+  ...CARD_STYLE,
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: 12,
+  paddingVertical: 12,
+  paddingHorizontal: GUTTER - 1,
+};
+
 export function SurfaceCard({ title, accessory, isFeatured, isFlush, style, children }: Props): ReactElement {
   return (
     <View style={[styles.card, !isFlush && styles.padded, isFeatured && styles.featured, style]}>

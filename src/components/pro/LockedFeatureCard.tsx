@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useUpgradePrompt } from '../../hooks/useUpgradePrompt';
-import { applyOpacity, GUTTER, palette } from '../../theme';
+import { applyOpacity, palette } from '../../theme';
 import type { ProFeature } from '../../types/enums';
 import type { IconSource } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { IconDisc } from '../common/IconDisc';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
-import { CARD_STYLE } from '../common/SurfaceCard';
+import { CARD_ROW_STYLE } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
 
 interface Props {
@@ -46,13 +46,6 @@ export function LockedFeatureCard({ feature, icon, title, description, onUpgrade
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...CARD_STYLE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    padding: GUTTER - 1,
-    borderColor: applyOpacity(palette.primary, 0.22),
-  },
+  card: { ...CARD_ROW_STYLE, borderColor: applyOpacity(palette.primary, 0.22) },
   title: { flex: 1 },
 });

@@ -10,8 +10,8 @@ import { palette } from '../../theme';
 import { IconDisc } from '../common/IconDisc';
 import { ListRow } from '../common/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { RowGroup } from '../common/RowGroup';
 import { VerticalStack } from '../common/Stacks';
-import { SurfaceCard } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
 import { describeBillingOutcome } from './billingNotices';
 
@@ -25,7 +25,7 @@ export function ProStatusCard(): ReactElement {
     : { title: 'Free journal', subtitle: describeRemainingTrips(remainingCount) };
   return (
     <VerticalStack gap={8}>
-      <SurfaceCard isFlush>
+      <RowGroup>
         <ListRow
           {...(isPro
             ? { title: 'Tinemark Pro', subtitle: plan && `${capitalizeFirst(plan)} plan` }
@@ -46,7 +46,7 @@ export function ProStatusCard(): ReactElement {
           trailing={pendingRequest ? <ActivityIndicator aria-hidden color={palette.primary} /> : undefined}
           onPress={() => sendRequest('restore')}
         />
-      </SurfaceCard>
+      </RowGroup>
       {outcome && <NoticeBanner {...describeBillingOutcome(outcome)} />}
     </VerticalStack>
   );

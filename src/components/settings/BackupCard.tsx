@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { BackupManifest } from '../../domain/backup/backupFormat';
 import { sumRecordCounts } from '../../domain/recordCounts';
-import { formatCountedNoun, formatInteger } from '../../domain/text';
+import { formatCountedNoun } from '../../domain/text';
 import { useAppSelector } from '../../hooks/storeHooks';
 import { useDeviceDayLabel } from '../../hooks/useDeviceDayLabel';
 import { useJournalOperation } from '../../hooks/useJournalOperation';
@@ -12,7 +12,7 @@ import type { RecordCounts } from '../../types/journalTransfer';
 import { ActionButton } from '../common/ActionButton';
 import type { IconSource } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { CaptionedFigure } from '../common/CaptionedFigure';
+import { CountFigure } from '../common/CaptionedFigure';
 import { IconDisc } from '../common/IconDisc';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
@@ -67,11 +67,7 @@ export function BackupCard({ recordCounts }: { recordCounts: RecordCounts }): Re
         <>
           <HorizontalStack wraps>
             {FIGURE_TABLES.map(table => (
-              <CaptionedFigure
-                key={table}
-                value={formatInteger(recordCounts[table])}
-                caption={recordCounts[table] === 1 ? table : `${table}s`}
-              />
+              <CountFigure key={table} count={recordCounts[table]} noun={table} />
             ))}
           </HorizontalStack>
           <ActionButton label="Back up" icon="tray-arrow-down" onPress={() => backup.start(backUpJournal)} />

@@ -11,7 +11,7 @@ import { LabelledSection } from '../common/LabelledSection';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { SwitchRow } from '../common/SwitchRow';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../common/RowGroup';
 
 const UNIT_EXAMPLES: Record<UnitSystem, string> = {
   imperial: '°F, mph, yd, lb',

@@ -3,7 +3,7 @@ import { useServiceContext } from '../../context/ServicesContext';
 import { IconDisc } from '../common/IconDisc';
 import { LabelledSection } from '../common/LabelledSection';
 import { ListRow } from '../common/ListRow';
-import { RowGroup } from './RowGroup';
+import { RowGroup } from '../common/RowGroup';
 
 export function PrivacySection(): ReactElement {
   const { weatherSource } = useServiceContext();

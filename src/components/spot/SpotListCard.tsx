@@ -11,7 +11,7 @@ import { AppText } from '../common/AppText';
 import { IconDisc } from '../common/IconDisc';
 import { PressTarget } from '../common/PressTarget';
 import { VerticalStack } from '../common/Stacks';
-import { CARD_STYLE } from '../common/SurfaceCard';
+import { CARD_ROW_STYLE } from '../common/SurfaceCard';
 
 export function SpotListCard({
   spot,
@@ -56,14 +56,6 @@ export function SpotListCard({
 }
 
 const styles = StyleSheet.create({
-  card: {
-    ...CARD_STYLE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    marginBottom: 12,
-    paddingVertical: 12,
-    paddingHorizontal: 15,
-  },
+  card: { ...CARD_ROW_STYLE, marginBottom: 12 },
   tripCount: { alignItems: 'center' },
 });

@@ -7,15 +7,11 @@ import { useFindSeasonTotalsQuery, useListSeasonStartYearsQuery } from '../../st
 import { MIN_TARGET_SIZE } from '../../theme';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
-import { CaptionedFigure } from '../common/CaptionedFigure';
+import { CaptionedFigure, CountFigure } from '../common/CaptionedFigure';
 import { OptionSheet } from '../common/OptionSheet';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
-
-function CountFigure({ count, noun }: { count: number; noun: string }): ReactElement {
-  return <CaptionedFigure value={formatInteger(count)} caption={count === 1 ? noun : `${noun}s`} />;
-}
 
 export function SeasonSummaryCard(): ReactNode {
   const [selectedYear, setSelectedYear] = useState<number | null>(null);

@@ -15,7 +15,7 @@ import { MoonPhaseDisc } from '../artwork/MoonPhaseDisc';
 import { AppText } from '../common/AppText';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
-import { CARD_STYLE } from '../common/SurfaceCard';
+import { CARD_ROW_STYLE } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
 
 const MAX_HARVEST_BADGES = 2;
@@ -90,15 +90,7 @@ export const TripListCard = memo(function TripListCard({ item }: { item: TripLis
 });
 
 const styles = StyleSheet.create({
-  card: {
-    ...CARD_STYLE,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: 12,
-    paddingVertical: 12,
-    paddingLeft: 12,
-    paddingRight: 16,
-  },
+  card: { ...CARD_ROW_STYLE, paddingLeft: 12 },
   date: { minWidth: 40, alignItems: 'center' },
   badges: { marginTop: 6 },
 });

@@ -3,7 +3,7 @@ import type { Coordinates, PhotoFile } from '../../types/entities';
 import { getSpeciesProfile } from '../species';
 import { formatInteger, normalizeName } from '../text';
 
-export const MAX_NAME_LENGTH = 60;
+const MAX_NAME_LENGTH = 60;
 export const MAX_NOTES_LENGTH = 10_000;
 
 const LATITUDE_MESSAGE = 'Latitude must be between −90 and 90.';

@@ -15,7 +15,7 @@ export interface PositionFix extends Coordinates {
 export type PositionFailure = 'denied' | 'disabled' | 'unavailable';
 export type PositionResult = { status: 'fixed'; fix: PositionFix } | { status: PositionFailure };
 
-export interface PositionRequest {
+interface PositionRequest {
   /** When false, a missing permission yields `denied` without a system prompt. */
   canPrompt: boolean;
   timeoutMs: number;

@@ -1,7 +1,7 @@
 import { Children, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { palette } from '../../theme';
-import { SurfaceCard } from '../common/SurfaceCard';
+import { SurfaceCard } from './SurfaceCard';
 
 /** A card of rows with a divider between them. */
 export function RowGroup({ children }: { children: ReactNode }): ReactElement {
