@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { useEffect, useState, type ReactElement } from 'react';
 import { PaperProvider } from 'react-native-paper';
 import { Provider as StoreProvider } from 'react-redux';
+import { ModalBackground } from './components/common/PortalModal';
 import { ServicesContext, useServiceContext } from './context/ServicesContext';
 import { useAppDispatch } from './hooks/storeHooks';
 import { useAppStateChange } from './hooks/useAppStateChange';
@@ -41,7 +42,9 @@ export function JournalSession({ snapshot }: { snapshot: StartupSnapshot }): Rea
       <StoreProvider store={store}>
         <NavigationContainer theme={navigationTheme} initialState={createInitialState(snapshot.draft)}>
           <PaperProvider theme={paperTheme}>
-            <RootStack />
+            <ModalBackground>
+              <RootStack />
+            </ModalBackground>
           </PaperProvider>
         </NavigationContainer>
         <BackgroundTasks />

@@ -1,9 +1,9 @@
 import { createContext, use } from 'react';
 import type { View } from 'react-native';
-import type { HereRequest } from '../hooks/useHereRequest';
+import type { PendingInput } from '../hooks/usePendingInput';
 
 interface EditorControls {
-  hereRequest: HereRequest;
+  trackTask: PendingInput['trackTask'];
   scrollToView(view: View): void;
   /** Scrolls to the first error of a failed submission. */
   revealError(errorView: View): void;

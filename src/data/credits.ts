@@ -1,4 +1,4 @@
-/** The credits on the About screen. Keep them in step with docs/third-party-notices.md. */
+/** The credits on the About screen. Keep them synchronized with docs/third-party-notices.md. */
 export const CREDITS = [
   {
     title: 'Animal and sign icons',

@@ -1,5 +1,5 @@
 import type { RecordCounts } from '../types/journalTransfer';
-import { formatCountedNoun } from './text';
+import { formatCountedNoun, joinWithAnd } from './text';
 
 export function createZeroCounts(): RecordCounts {
   return { spot: 0, trip: 0, weather: 0, weatherPoint: 0, sighting: 0, harvest: 0, sign: 0, photo: 0 };
@@ -29,10 +29,9 @@ export function listCountedNouns(counts: RecordCounts): (typeof RECORD_NOUNS)[nu
 
 /** Returns "3 trips, 1 harvest and 2 photos". Weather is implied by trips, and is named only without them. */
 export function formatRecordCounts(counts: RecordCounts): string {
-  return listCountedNouns(counts.trip > 0 ? { ...counts, weather: 0 } : counts)
-    .map(({ table, singular, plural }) =>
+  const labels = listCountedNouns(counts.trip > 0 ? { ...counts, weather: 0 } : counts).map(
+    ({ table, singular, plural }) =>
       formatCountedNoun(counts[table], singular, plural).replace(' ', NO_BREAK_SPACE),
-    )
-    .join(', ')
-    .replace(/^(.*), /, '$1 and ');
+  );
+  return joinWithAnd(labels);
 }

@@ -1,45 +1,37 @@
-import { useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useRef } from 'react';
+import { useEditorControls } from '../context/EditorContext';
 import type { PositionFix } from '../types/capabilities/device';
 import { usePositionRequest, type PositionStatus } from './usePositionRequest';
 
-export interface HereRequest {
+interface HereRequest {
   status: PositionStatus;
   fix: PositionFix | null;
-  hasQueuedAction: boolean;
-  locateHere(onFix: (fix: PositionFix) => void): Promise<void>;
+  requestFix(onFix: (fix: PositionFix) => void): void;
   /** Call when the hunter chooses another location, so that a late fix does not override it. */
   cancelRequest(): void;
-  /** Runs `action` now or, while locating, after the fix is applied. A failure or cancellation drops it. */
-  runAfterFix(action: () => void): void;
 }
 
 /** The position request behind an editor's Here button. */
 export function useHereRequest(): HereRequest {
-  const { status, fix, requestPosition, cancelRequest } = usePositionRequest();
-  const queuedAction = useRef<(() => void) | null>(null);
-  const [hasQueuedAction, setHasQueuedAction] = useState(false);
+  const { trackTask } = useEditorControls();
+  const { status, fix, requestPosition, cancelRequest: cancelPositionRequest } = usePositionRequest();
+  const resolveTask = useRef<(isComplete: boolean) => void>(undefined);
+
+  const cancelRequest = useCallback(() => {
+    cancelPositionRequest();
+    resolveTask.current?.(false);
+  }, [cancelPositionRequest]);
   useEffect(() => cancelRequest, [cancelRequest]);
 
-  function setQueuedAction(action: (() => void) | null): void {
-    queuedAction.current = action;
-    setHasQueuedAction(action !== null);
-  }
-
-  async function locateHere(onFix: (fix: PositionFix) => void): Promise<void> {
+  function requestFix(onFix: (fix: PositionFix) => void): void {
     if (status === 'locating') return;
-    setQueuedAction(null);
-    const nextFix = await requestPosition({ canPrompt: true });
-    if (!nextFix) return;
-    onFix(nextFix);
-    queuedAction.current?.();
+    const cancellation = new Promise<boolean>(resolve => (resolveTask.current = resolve));
+    const request = requestPosition({ canPrompt: true }).then(nextFix => {
+      if (nextFix) onFix(nextFix);
+      return nextFix !== null;
+    });
+    trackTask(Promise.race([request, cancellation]));
   }
 
-  return {
-    status,
-    fix,
-    locateHere,
-    cancelRequest,
-    hasQueuedAction: hasQueuedAction && status === 'locating',
-    runAfterFix: action => (status === 'locating' ? setQueuedAction(action) : action()),
-  };
+  return { status, fix, requestFix, cancelRequest };
 }

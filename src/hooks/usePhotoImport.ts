@@ -12,7 +12,7 @@ export interface PhotoImportState {
   status: 'idle' | 'choosingOrigin' | 'importing' | 'notSaved' | PhotoImportFailure;
   /** Asks for the camera or the library; at the free limit it opens the paywall first. */
   startImport(): void;
-  importFrom(origin: PhotoOrigin): Promise<void>;
+  importFromOrigin(origin: PhotoOrigin): void;
   resetStatus(): void;
 }
 
@@ -26,16 +26,23 @@ export function usePhotoImport(
   const remainingCount = getRemainingCount(existingCount, FREE_PHOTO_LIMIT, useIsPro());
   const [status, setStatus] = useState<PhotoImportState['status']>('idle');
 
-  async function importFrom(origin: PhotoOrigin): Promise<void> {
+  async function runImport(origin: PhotoOrigin): Promise<boolean> {
     setStatus('importing');
     try {
       await editor?.flushDraft();
       const { photos, failure } = await importPhotos(context, origin, existingCount);
       if (photos.length > 0) await onImported(photos);
       setStatus(failure ?? 'idle');
+      return failure === null;
     } catch {
       setStatus('notSaved');
+      return false;
     }
+  }
+
+  function importFromOrigin(origin: PhotoOrigin): void {
+    const task = runImport(origin);
+    editor?.trackTask(task);
   }
 
   function startImport(): void {
@@ -46,5 +53,5 @@ export function usePhotoImport(
     promptUpgrade('photos', chooseOrigin);
   }
 
-  return { status, startImport, importFrom, resetStatus: () => setStatus('idle') };
+  return { status, startImport, importFromOrigin, resetStatus: () => setStatus('idle') };
 }

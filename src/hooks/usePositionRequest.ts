@@ -7,7 +7,7 @@ export type PositionStatus = 'idle' | 'locating' | 'fixed' | PositionFailure;
 
 export interface PositionRequestState {
   status: PositionStatus;
-  /** The most recent fix. */
+  /** The result of the last completed request; null after a failure. */
   fix: PositionFix | null;
   /** Resolves with null on failure, and when a later request or `cancelRequest` superseded this one. */
   requestPosition(options: { canPrompt: boolean }): Promise<PositionFix | null>;
@@ -26,10 +26,10 @@ export function usePositionRequest(): PositionRequestState {
       setStatus('locating');
       const result = await getFreshPosition(context, canPrompt);
       if (requestId !== latestRequestId.current) return null;
+      const nextFix = result.status === 'fixed' ? result.fix : null;
       setStatus(result.status);
-      if (result.status !== 'fixed') return null;
-      setFix(result.fix);
-      return result.fix;
+      setFix(nextFix);
+      return nextFix;
     },
     [context],
   );

@@ -10,7 +10,7 @@ import type { DraftParams } from '../navigation/routeParams';
 import type { ServiceFailure } from '../services/ServiceError';
 import type { IsoInstant } from '../types/entities';
 import { useDraftPersistence } from './useDraftPersistence';
-import { useHereRequest, type HereRequest } from './useHereRequest';
+import { usePendingInput, type PendingInput } from './usePendingInput';
 
 interface RecordEditorOptions<Input, Output> {
   schema: z.ZodType<Output, Input>;
@@ -24,7 +24,7 @@ interface RecordEditorOptions<Input, Output> {
 
 export interface RecordEditor<Input extends FieldValues, Output> {
   form: UseFormReturn<Input, unknown, Output>;
-  hereRequest: HereRequest;
+  pendingInput: PendingInput;
   saveFailure: ServiceFailure | null;
   isConfirmingDiscard: boolean;
   submitForm(): void;
@@ -55,7 +55,7 @@ export function useRecordEditor<Input extends FieldValues, Output>({
     defaultValues,
     shouldFocusError: false,
   });
-  const hereRequest = useHereRequest();
+  const pendingInput = usePendingInput();
   const [saveFailure, setSaveFailure] = useState<ServiceFailure | null>(null);
   const [blockedAction, setBlockedAction] = useState<NavigationAction | null>(null);
   const saveStatus = useRef<'idle' | 'saving' | 'saved'>('idle');
@@ -90,10 +90,13 @@ export function useRecordEditor<Input extends FieldValues, Output>({
 
   return {
     form,
-    hereRequest,
+    pendingInput,
     saveFailure,
     isConfirmingDiscard: blockedAction !== null,
-    submitForm: () => hereRequest.runAfterFix(form.handleSubmit(saveOutput)),
+    submitForm: async () => {
+      if ((await pendingInput.waitForTasks()) && navigation.isFocused())
+        await form.handleSubmit(saveOutput)();
+    },
     flushDraft: draft.flushDraft,
     confirmDiscard: () => {
       setBlockedAction(null);

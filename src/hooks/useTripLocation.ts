@@ -1,7 +1,6 @@
 import { useRoute } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { useEditorControls } from '../context/EditorContext';
 import { computeLocationChanges, isStartingNow } from '../domain/trip/tripFormValues';
 import { createFixLocation, selectDefaultLocation, type TripLocation } from '../domain/trip/tripLocation';
 import type { TripFormValues } from '../domain/validation/tripFormSchema';
@@ -10,6 +9,7 @@ import type { PositionFix } from '../types/capabilities/device';
 import type { TripEditorData } from '../types/readModels';
 import { useCurrentInstant } from './useCurrentInstant';
 import { useFormChanges } from './useFormChanges';
+import { useHereRequest } from './useHereRequest';
 import { usePositionRequest, type PositionStatus } from './usePositionRequest';
 
 interface TripLocationState {
@@ -25,13 +25,13 @@ export function useTripLocation(data: TripEditorData): TripLocationState {
   const { control, getValues } = useFormContext<TripFormValues>();
   const [location, timeMode, startAt] = useWatch({ control, name: ['location', 'timeMode', 'startAt'] });
   const applyChanges = useFormChanges<TripFormValues>();
-  const { hereRequest } = useEditorControls();
+  const hereRequest = useHereRequest();
   const { fix, requestPosition } = usePositionRequest();
   const now = useCurrentInstant();
   // The hunter may have moved since a restored draft was written.
   const isRestored = (useRoute().params as DraftParams).draftValues !== undefined;
   const isChosen = location?.origin === 'chosen';
-  const startsNow = isStartingNow({ timeMode, startAt }, now);
+  const startsNow = isStartingNow({ timeMode, startAt, openedAt: getValues('openedAt') });
 
   useEffect(() => {
     if (!isChosen && !isRestored) requestPosition({ canPrompt: false });
@@ -58,6 +58,6 @@ export function useTripLocation(data: TripEditorData): TripLocationState {
       applyChosenLocation(chosenLocation);
     },
     chooseHere: () =>
-      hereRequest.locateHere(hereFix => applyChosenLocation(createFixLocation(hereFix, data.spots))),
+      hereRequest.requestFix(hereFix => applyChosenLocation(createFixLocation(hereFix, data.spots))),
   };
 }

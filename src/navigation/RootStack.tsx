@@ -36,7 +36,12 @@ export function RootStack(): ReactElement {
       <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
       <Stack.Screen name="About" getComponent={() => AboutScreen} />
       <Stack.Group
-        screenOptions={{ animation: isMotionReduced ? 'none' : 'fade_from_bottom', animationDuration: 200 }}
+        screenOptions={{
+          animation: isMotionReduced ? 'none' : 'fade_from_bottom',
+          animationDuration: 200,
+          // A full-screen back swipe would compete with paging photos and scrolling chips.
+          fullScreenGestureEnabled: false,
+        }}
       >
         <Stack.Screen name="TripEditor" getComponent={() => TripEditorScreen} />
         <Stack.Screen name="SightingEditor" getComponent={() => SightingEditorScreen} />

@@ -15,13 +15,13 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
   const insets = useSafeAreaInsets();
   const galleryRef = useRef<GalleryRefType>(null);
   const [index, setIndex] = useState(initialIndex);
-  const [stageSize, setStageSize] = useState({ width: 0, height: 0 });
+  const [viewportSize, setViewportSize] = useState({ width: 0, height: 0 });
 
   return (
     <VerticalStack fills style={[styles.screen, { paddingBottom: insets.bottom }]}>
       <NavigationBar dismissal="close" />
-      <View onLayout={event => setStageSize(event.nativeEvent.layout)} style={styles.stage}>
-        {stageSize.width > 0 && (
+      <View onLayout={event => setViewportSize(event.nativeEvent.layout)} style={styles.viewport}>
+        {viewportSize.width > 0 && (
           <Gallery
             ref={galleryRef}
             data={photos}
@@ -32,7 +32,7 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
               <JournalImage
                 photo={photo}
                 contentFit="contain"
-                style={fitContainer(photo.width / photo.height, stageSize)}
+                style={fitContainer(photo.width / photo.height, viewportSize)}
               />
             )}
             onIndexChange={setIndex}
@@ -70,6 +70,6 @@ export function PhotoViewerScreen({ route }: RootScreenProps<'PhotoViewer'>): Re
 
 const styles = StyleSheet.create({
   screen: { backgroundColor: palette.scrim },
-  stage: { flex: 1, overflow: 'hidden' },
+  viewport: { flex: 1, overflow: 'hidden' },
   pager: { justifyContent: 'center', padding: GUTTER },
 });

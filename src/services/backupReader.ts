@@ -20,7 +20,7 @@ export interface ExtractedBackup {
 }
 
 /** Returns a rejection handler that attributes an error to the picked file, unless the phone's storage is full. */
-function rethrowAs(code: BackupErrorCode): (error: unknown) => never {
+function createRejectionHandler(code: BackupErrorCode): (error: unknown) => never {
   return error => {
     throw toServiceFailure(error).code === 'storageFull' ? error : new BackupError(code, String(error));
   };
@@ -42,18 +42,22 @@ async function extractBackup(
   outputDirectory: string,
   onProgress: ProgressListener,
 ): Promise<ExtractedBackup> {
-  const rethrowAsUnreadable = rethrowAs('unreadableArchive');
-  const entries = await zipArchiver.listEntries(archivePath).catch(rethrowAsUnreadable);
+  const createRejectionHandlerUnreadable = createRejectionHandler('unreadableArchive');
+  const entries = await zipArchiver.listEntries(archivePath).catch(createRejectionHandlerUnreadable);
   const manifestEntryPath = findManifestPath(entries);
   assertExtractable(entries);
 
   // The manifest is extracted alone, so that a newer version is rejected before gigabytes of photos are written.
-  await zipArchiver.extractEntry(archivePath, manifestEntryPath, outputDirectory).catch(rethrowAsUnreadable);
+  await zipArchiver
+    .extractEntry(archivePath, manifestEntryPath, outputDirectory)
+    .catch(createRejectionHandlerUnreadable);
   const manifestPath = await findExtractedPath(fileStore, outputDirectory, manifestEntryPath);
   const manifest = parseManifest(await fileStore.readText(manifestPath));
   // Extraction cannot overwrite the file when its entry is marked read-only.
   await fileStore.deletePath(manifestPath);
-  await zipArchiver.extractArchive(archivePath, outputDirectory, onProgress).catch(rethrowAsUnreadable);
+  await zipArchiver
+    .extractArchive(archivePath, outputDirectory, onProgress)
+    .catch(createRejectionHandlerUnreadable);
 
   const entryPrefix = manifestEntryPath.slice(0, -MANIFEST_FILE_NAME.length);
   const fileNames = entries
@@ -73,7 +77,9 @@ export async function pickBackup(
   onProgress: ProgressListener,
 ): Promise<ExtractedBackup | null> {
   const archivePath = `${directory}/picked.zip`;
-  const status = await context.documentPicker.pickArchive(archivePath).catch(rethrowAs('fileUnavailable'));
+  const status = await context.documentPicker
+    .pickArchive(archivePath)
+    .catch(createRejectionHandler('fileUnavailable'));
   if (status === 'cancelled') return null;
   const backup = await extractBackup(context, archivePath, `${directory}/extracted`, onProgress);
   await context.fileStore.deletePath(archivePath);

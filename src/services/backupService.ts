@@ -16,7 +16,8 @@ import type { UserSettings } from '../domain/userSettings';
 import type { FileEntry } from '../types/capabilities/files';
 import type { ProgressListener } from '../types/journalTransfer';
 import type { ServiceContext } from './serviceContext';
-import { discardTransferDirectory, getPhotoDirectory, resetTransferDirectory } from './transferDirectories';
+import { getPhotoDirectory } from './photoFileService';
+import { discardTransferDirectory, resetTransferDirectory } from './transferDirectories';
 
 export type BackupReminderSettings = Pick<UserSettings, 'lastBackupAt' | 'backupReminderDismissedAt'>;
 

@@ -3,7 +3,8 @@ import { createProgressCounter } from '../domain/progress';
 import type { ProgressListener } from '../types/journalTransfer';
 import { clearLastWeather } from './currentWeatherService';
 import type { ServiceContext } from './serviceContext';
-import { getPhotoDirectory, getTransferDirectory, TRANSFER_OPERATIONS } from './transferDirectories';
+import { getPhotoDirectory } from './photoFileService';
+import { getTransferDirectory, TRANSFER_OPERATIONS } from './transferDirectories';
 
 /**
  * Deletes every record and every copy of one, and keeps the entitlement and the settings. The rows are deleted

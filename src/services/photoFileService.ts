@@ -4,6 +4,7 @@ import { PHOTO_DIRECTORY } from '../data/storageLayout';
 import { findDraft } from '../db/draftRepository';
 import { listReferencedFileUris } from '../db/photoRepository';
 import { DAY_LENGTH_MS } from '../domain/time/durations';
+import type { FileStore } from '../types/capabilities/files';
 import type { IsoInstant, PhotoFile } from '../types/entities';
 import type { ServiceContext } from './serviceContext';
 
@@ -12,6 +13,10 @@ const ORPHAN_MIN_AGE_MS = DAY_LENGTH_MS;
 
 export function resolveDocumentPath({ fileStore }: ServiceContext, relativePath: string): string {
   return `${fileStore.documentsDirectory}/${relativePath}`;
+}
+
+export function getPhotoDirectory(fileStore: FileStore): string {
+  return `${fileStore.documentsDirectory}/${PHOTO_DIRECTORY}`;
 }
 
 /** Never rejects: a file that remains is an orphan, which sweepOrphanedPhotos removes later. */
@@ -60,7 +65,7 @@ export async function storePhotoFile(
 
 /** Deletes files older than a day that neither a row nor the draft references. */
 export async function sweepOrphanedPhotos(context: ServiceContext): Promise<void> {
-  const files = await context.fileStore.listFiles(resolveDocumentPath(context, PHOTO_DIRECTORY));
+  const files = await context.fileStore.listFiles(getPhotoDirectory(context.fileStore));
   // Read the draft before the rows: a concurrent save moves a photo from the first to the second.
   const draftPhotos = (await findDraft(context.database))?.formValues.photos ?? [];
   const referencedUris = await listReferencedFileUris(context.database);

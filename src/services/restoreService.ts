@@ -13,7 +13,8 @@ import type { ProgressListener, RecordBatch, RecordCounts } from '../types/journ
 import { forEachBackupBatch, pickBackup, type ExtractedBackup } from './backupReader';
 import { deleteUnsavedPhotoFiles, resolveDocumentPath } from './photoFileService';
 import { runInTransaction, type ServiceContext } from './serviceContext';
-import { discardTransferDirectory, getPhotoDirectory, resetTransferDirectory } from './transferDirectories';
+import { getPhotoDirectory } from './photoFileService';
+import { discardTransferDirectory, resetTransferDirectory } from './transferDirectories';
 
 /** A valid backup in the cache directory. Pass it to restoreBackup, or call discardRestorePreview. */
 export interface RestorePreview {

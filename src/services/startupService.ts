@@ -1,10 +1,11 @@
-import { DATABASE_FILE_NAME, JOURNAL_DIRECTORY, PHOTO_DIRECTORY } from '../data/storageLayout';
+import { DATABASE_FILE_NAME, JOURNAL_DIRECTORY } from '../data/storageLayout';
 import { deleteDraft, findDraft } from '../db/draftRepository';
 import { openJournalDatabase } from '../db/openJournalDatabase';
 import type { UserSettings } from '../domain/userSettings';
 import type { AppDependencies } from '../types/dependencies';
 import type { EditorDraft } from '../types/editorDraft';
 import { loadProAccess, type ProAccess } from './entitlementService';
+import { getPhotoDirectory } from './photoFileService';
 import type { ServiceContext } from './serviceContext';
 import { loadUserSettings } from './userSettingsService';
 
@@ -18,7 +19,7 @@ export interface StartupSnapshot {
 export async function createServiceContext(dependencies: AppDependencies): Promise<ServiceContext> {
   const { fileStore, sqlDriver } = dependencies;
   await fileStore.createDirectory(`${fileStore.documentsDirectory}/${JOURNAL_DIRECTORY}`);
-  await fileStore.createDirectory(`${fileStore.documentsDirectory}/${PHOTO_DIRECTORY}`);
+  await fileStore.createDirectory(getPhotoDirectory(fileStore));
   return { ...dependencies, database: await openJournalDatabase(sqlDriver) };
 }
 

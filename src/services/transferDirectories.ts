@@ -1,14 +1,9 @@
-import { PHOTO_DIRECTORY } from '../data/storageLayout';
 import type { FileStore } from '../types/capabilities/files';
 
 /** Each operation writes its temporary files to its own subdirectory of the cache directory. */
 export const TRANSFER_OPERATIONS = ['export', 'backup', 'restore'] as const;
 
 type TransferOperation = (typeof TRANSFER_OPERATIONS)[number];
-
-export function getPhotoDirectory(fileStore: FileStore): string {
-  return `${fileStore.documentsDirectory}/${PHOTO_DIRECTORY}`;
-}
 
 export function getTransferDirectory(fileStore: FileStore, operation: TransferOperation): string {
   return `${fileStore.cacheDirectory}/tinemark-${operation}`;

@@ -38,8 +38,17 @@ async function writeTrip(transaction: ServiceContext, form: TripFormOutput): Pro
   const storedTrip = await findTrip(database, form.id);
   if (!storedTrip) await assertTripAllowed(transaction);
 
-  const { timeMode, location, savesAsSpot, inheritsSetup, weather, initialWeather, photos, ...tripFields } =
-    form;
+  const {
+    openedAt,
+    timeMode,
+    location,
+    savesAsSpot,
+    inheritsSetup,
+    weather,
+    initialWeather,
+    photos,
+    ...tripFields
+  } = form;
   const now = clock.getNow().toISOString();
   const trip: Trip = {
     ...tripFields,

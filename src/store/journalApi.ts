@@ -18,7 +18,7 @@ export const journalApi = createApi({
   reducerPath: 'journalApi',
   baseQuery: runServiceCall,
   tagTypes: JOURNAL_TAGS,
-  // SQLite is the only source of truth: the store holds a result only while a screen shows it.
+  // SQLite is the only source of truth: by default the store drops a result that no screen shows.
   keepUnusedDataFor: 0,
   endpoints: () => ({}),
 });

@@ -5,10 +5,10 @@ import { clampToRange } from '../../domain/arithmetic';
 import { listSolunarPeriods } from '../../domain/astronomy/solunarPeriods';
 import { DAY_LENGTH_MS } from '../../domain/time/durations';
 import { toWallClock } from '../../domain/time/zonedTime';
-import { applyOpacity, artworkPalette, FIXED_LAYOUT_FONT_SCALE, palette, radii } from '../../theme';
+import { applyOpacity, artworkPalette, palette, radii } from '../../theme';
 import type { Astro, IsoInstant, TimeWindow } from '../../types/entities';
-import { AppText } from '../common/AppText';
-import { HorizontalStack, VerticalStack } from '../common/Stacks';
+import { DayAxis } from '../charts/DayAxis';
+import { VerticalStack } from '../common/Stacks';
 
 interface Props {
   astro: Astro;
@@ -79,20 +79,7 @@ export function DayBar({ astro, timeZone, showsSolunar, markedSpan }: Props): Re
           ))}
         <View style={[styles.markedSpan, getSpanStyle(markedSpan)]} />
       </View>
-      <HorizontalStack gap={0} style={styles.hourLabels}>
-        {['6 AM', 'Noon', '6 PM'].map(label => (
-          <AppText
-            key={label}
-            variant="tick"
-            color="caption"
-            align="center"
-            maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
-            style={styles.hourLabel}
-          >
-            {label}
-          </AppText>
-        ))}
-      </HorizontalStack>
+      <DayAxis />
     </VerticalStack>
   );
 }
@@ -109,6 +96,4 @@ const styles = StyleSheet.create({
     borderWidth: 1.5,
     borderColor: palette.onSurface,
   },
-  hourLabels: { justifyContent: 'center' },
-  hourLabel: { width: '25%' },
 });

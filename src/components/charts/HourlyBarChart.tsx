@@ -1,15 +1,14 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { G } from 'react-native-svg';
 import { Bar, VictoryBar } from 'victory-native';
 import { findPeakHour } from '../../domain/patterns/findings';
 import { palette } from '../../theme';
 import type { HourlySightings } from '../../types/patterns';
-import { HorizontalStack, VerticalStack } from '../common/Stacks';
+import { VerticalStack } from '../common/Stacks';
 import { ChartCanvas } from './ChartCanvas';
 import { getGroupFillColor } from './groupAppearance';
 import { SeriesPath } from './SeriesPath';
-import { TickLabel } from './TickLabel';
+import { DayAxis } from './DayAxis';
 
 const HOURS_PER_DAY = 24;
 const HEIGHT = 88;
@@ -53,18 +52,7 @@ export const HourlyBarChart = memo(function HourlyBarChart({
           />
         )}
       </ChartCanvas>
-      <HorizontalStack gap={0} style={styles.ticks}>
-        {['6 AM', 'Noon', '6 PM'].map(label => (
-          <TickLabel key={label} style={styles.tick}>
-            {label}
-          </TickLabel>
-        ))}
-      </HorizontalStack>
+      <DayAxis />
     </VerticalStack>
   );
-});
-
-const styles = StyleSheet.create({
-  ticks: { justifyContent: 'center' },
-  tick: { width: '25%' },
 });

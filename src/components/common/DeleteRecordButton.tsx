@@ -6,7 +6,7 @@ import { IconAction } from './IconAction';
 
 interface Props {
   noun: string;
-  /** Says what else goes, and what stays. */
+  /** States which dependent records are deleted and which are kept. */
   message: string;
   isIconOnly?: boolean;
   deleteRecord(): Promise<unknown>;

@@ -1,11 +1,11 @@
-import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Keyboard, ScrollView, StyleSheet } from 'react-native';
+import { type ReactElement, type ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
-import { Modal, Portal } from 'react-native-paper';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, palette, radii } from '../../theme';
 import { AppText } from './AppText';
 import { IconAction } from './IconAction';
+import { PortalModal } from './PortalModal';
 import { HorizontalStack, VerticalStack } from './Stacks';
 
 interface Props {
@@ -26,62 +26,47 @@ interface Props {
 export function ModalSheet({ title, onDismiss, searchField, isFlush, children }: Props): ReactElement {
   const insets = useSafeAreaInsets();
   const keyboardHeight = useKeyboardState(state => state.height);
-  useEffect(() => Keyboard.dismiss(), []);
+  const maxHeight = useSafeAreaFrame().height - insets.top - GUTTER;
   return (
-    <Portal>
-      <Modal
-        visible
-        dismissable={onDismiss !== undefined}
-        onDismiss={onDismiss}
-        overlayAccessibilityLabel="Dismiss"
-        style={styles.wrapper}
-        contentContainerStyle={[styles.sheet, searchField !== undefined && styles.fullHeight]}
+    <PortalModal onDismiss={onDismiss} style={styles.wrapper} contentContainerStyle={styles.sheet}>
+      <VerticalStack
+        role="dialog"
+        aria-label={title}
+        style={[
+          { maxHeight, paddingBottom: keyboardHeight },
+          searchField !== undefined && { height: maxHeight },
+        ]}
       >
-        <VerticalStack
-          role="dialog"
-          aria-label={title}
-          style={[styles.body, { paddingBottom: keyboardHeight }]}
+        <HorizontalStack style={styles.header}>
+          <AppText role="heading" variant="title" style={styles.title}>
+            {title}
+          </AppText>
+          {onDismiss && (
+            <IconAction icon="close" label={`Close ${title}`} color="onSurfaceVariant" onPress={onDismiss} />
+          )}
+        </HorizontalStack>
+        {searchField}
+        <ScrollView
+          keyboardShouldPersistTaps="handled"
+          contentContainerStyle={[
+            !isFlush && styles.padded,
+            { paddingBottom: Math.max(insets.bottom, GUTTER) },
+          ]}
         >
-          <HorizontalStack style={styles.header}>
-            <AppText role="heading" variant="title" style={styles.title}>
-              {title}
-            </AppText>
-            {onDismiss && (
-              <IconAction
-                icon="close"
-                label={`Close ${title}`}
-                color="onSurfaceVariant"
-                onPress={onDismiss}
-              />
-            )}
-          </HorizontalStack>
-          {searchField}
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            contentContainerStyle={[
-              !isFlush && styles.padded,
-              { paddingBottom: Math.max(insets.bottom, GUTTER) },
-            ]}
-          >
-            {children}
-          </ScrollView>
-        </VerticalStack>
-      </Modal>
-    </Portal>
+          {children}
+        </ScrollView>
+      </VerticalStack>
+    </PortalModal>
   );
 }
 
 const styles = StyleSheet.create({
-  wrapper: { justifyContent: 'flex-end', marginBottom: 0, paddingTop: GUTTER },
+  wrapper: { justifyContent: 'flex-end', marginBottom: 0 },
   sheet: {
-    flexShrink: 1,
-    justifyContent: 'flex-start',
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
     backgroundColor: palette.surface,
   },
-  fullHeight: { flex: 1 },
-  body: { flexShrink: 1 },
   header: { minHeight: 64, paddingLeft: GUTTER, paddingRight: 4, paddingVertical: 8 },
   title: { flex: 1 },
   padded: { paddingHorizontal: GUTTER, gap: 12 },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { applyOpacity, palette, radii, type PaletteColor } from '../../theme';
 import { ActionButton, type ButtonAction } from './ActionButton';
 import { AppIcon, type IconSource } from './AppIcon';
@@ -28,11 +29,12 @@ export function NoticeBanner({
   actions = [],
 }: Props): ReactElement {
   const { color } = TONE_STYLES[tone];
+  useAnnouncement(message);
   return (
     <VerticalStack style={[styles.banner, { backgroundColor: applyOpacity(palette[color], 0.12) }]}>
       <HorizontalStack gap={12}>
         <AppIcon icon={icon} size={22} color={color} />
-        <AppText role="alert" aria-live="polite" style={styles.message}>
+        <AppText role="alert" style={styles.message}>
           {message}
         </AppText>
       </HorizontalStack>

@@ -1,13 +1,8 @@
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
-import {
-  KeyboardAwareScrollView,
-  KeyboardStickyView,
-  type KeyboardAwareScrollViewRef,
-} from 'react-native-keyboard-controller';
+import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
 import { useReducedMotion } from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EditorContext } from '../../context/EditorContext';
 import { FREE_PHOTO_LIMIT, FREE_TRIP_LIMIT } from '../../domain/tierLimits';
 import type { RecordEditor } from '../../hooks/useRecordEditor';
@@ -16,7 +11,7 @@ import { GUTTER } from '../../theme';
 import type { ProFeature } from '../../types/enums';
 import { ActionButton } from '../common/ActionButton';
 import { ConfirmationSheet } from '../common/ConfirmationSheet';
-import { FOOTER_PADDING, FooterBar } from '../common/FooterBar';
+import { StickyFooterBar } from '../common/FooterBar';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { StackScreenLayout } from '../common/StackScreenLayout';
 
@@ -27,9 +22,9 @@ interface Props<Input extends FieldValues, Output> {
   children: ReactNode;
 }
 
-// Room between the keyboard and the focused field for the footer and the field's error.
+// Offset in points between the keyboard and the focused field, for the footer and the field's error.
 const KEYBOARD_CLEARANCE = 128;
-// Room above an error for the field that it belongs to.
+// Offset in points above an error, for the field that it belongs to.
 const ERROR_TOP_MARGIN = 200;
 
 const SAVE_FAILURES: Record<string, { message: string; feature?: ProFeature }> = {
@@ -60,12 +55,11 @@ export function EditorLayout<Input extends FieldValues, Output>({
   saveLabel,
   children,
 }: Props<Input, Output>): ReactElement {
-  const insets = useSafeAreaInsets();
   const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
   const contentRef = useRef<View>(null);
   const revealedSubmitCount = useRef(0);
   const { submitCount } = editor.form.formState;
-  const { hereRequest, flushDraft } = editor;
+  const { pendingInput, flushDraft } = editor;
   const isMotionReduced = useReducedMotion();
 
   function scrollToView(view: View, topMargin = 8): void {
@@ -83,7 +77,7 @@ export function EditorLayout<Input extends FieldValues, Output>({
 
   return (
     <FormProvider {...editor.form}>
-      <EditorContext value={{ hereRequest, scrollToView, revealError, flushDraft }}>
+      <EditorContext value={{ trackTask: pendingInput.trackTask, scrollToView, revealError, flushDraft }}>
         <StackScreenLayout title={title} dismissal="close">
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -94,18 +88,12 @@ export function EditorLayout<Input extends FieldValues, Output>({
               {children}
             </View>
           </KeyboardAwareScrollView>
-          <KeyboardStickyView offset={{ opened: Math.max(0, insets.bottom - FOOTER_PADDING) }}>
-            <FooterBar>
-              {editor.saveFailure && (
-                <SaveFailureNotice code={editor.saveFailure.code} onUpgraded={editor.submitForm} />
-              )}
-              <ActionButton
-                label={saveLabel}
-                isBusy={hereRequest.hasQueuedAction}
-                onPress={editor.submitForm}
-              />
-            </FooterBar>
-          </KeyboardStickyView>
+          <StickyFooterBar>
+            {editor.saveFailure && (
+              <SaveFailureNotice code={editor.saveFailure.code} onUpgraded={editor.submitForm} />
+            )}
+            <ActionButton label={saveLabel} isBusy={pendingInput.isWaiting} onPress={editor.submitForm} />
+          </StickyFooterBar>
         </StackScreenLayout>
         {editor.isConfirmingDiscard && (
           <ConfirmationSheet

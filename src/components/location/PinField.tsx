@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { useEditorControls } from '../../context/EditorContext';
 import { formatLatLon, formatLocationName, measureDistanceMeters } from '../../domain/geography';
 import { describeFixAccuracy, describePinOffset } from '../../domain/locationLabels';
 import { useUnitSystem } from '../../hooks/storeHooks';
+import { useHereRequest } from '../../hooks/useHereRequest';
 import type { Coordinates } from '../../types/entities';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { LabelledSection } from '../common/LabelledSection';
@@ -21,13 +21,17 @@ interface Props {
 
 export function PinField({ pickerTitle, origin, isOptional }: Props): ReactElement {
   const { field, fieldState } = useController<{ pin: Coordinates | null }, 'pin'>({ name: 'pin' });
-  const { hereRequest } = useEditorControls();
+  const hereRequest = useHereRequest();
   const units = useUnitSystem();
   const pin = field.value;
 
-  function setPin(point: Coordinates | null): void {
-    hereRequest.cancelRequest();
+  function storePin(point: Coordinates | null): void {
     field.onChange(point && { lat: point.lat, lon: point.lon });
+  }
+
+  function choosePin(point: Coordinates | null): void {
+    hereRequest.cancelRequest();
+    storePin(point);
   }
 
   function describePin(point: Coordinates): string {
@@ -56,11 +60,11 @@ export function PinField({ pickerTitle, origin, isOptional }: Props): ReactEleme
         pickerTitle={pickerTitle}
         pickerCenter={pin ?? origin ?? null}
         hereStatus={hereRequest.status}
-        onHere={() => hereRequest.locateHere(setPin)}
-        onPick={setPin}
+        onHere={() => hereRequest.requestFix(storePin)}
+        onPick={choosePin}
       >
         {pin && isOptional && (
-          <ChoiceChip label="Remove pin" icon="map-marker-off-outline" onPress={() => setPin(null)} />
+          <ChoiceChip label="Remove pin" icon="map-marker-off-outline" onPress={() => choosePin(null)} />
         )}
       </LocationSources>
       <FieldError message={fieldState.error?.message} />

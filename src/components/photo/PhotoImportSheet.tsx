@@ -37,7 +37,7 @@ const FAILURE_TEXTS = {
 
 export function PhotoImportSheet({ photoImport }: { photoImport: PhotoImportState }): ReactNode {
   const { systemSettings } = useServiceContext();
-  const { status, importFrom, resetStatus } = photoImport;
+  const { status, importFromOrigin, resetStatus } = photoImport;
   if (status === 'idle' || status === 'importing') return null;
   if (status === 'choosingOrigin') {
     return (
@@ -45,12 +45,12 @@ export function PhotoImportSheet({ photoImport }: { photoImport: PhotoImportStat
         <ListRow
           title="Take a photo"
           leading={<IconDisc icon="camera-outline" />}
-          onPress={() => importFrom('camera')}
+          onPress={() => importFromOrigin('camera')}
         />
         <ListRow
           title="Choose from library"
           leading={<IconDisc icon="image-multiple-outline" />}
-          onPress={() => importFrom('library')}
+          onPress={() => importFromOrigin('library')}
         />
       </ModalSheet>
     );

@@ -1,4 +1,4 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatInteger } from '../../domain/text';
 import { HOUR_MS } from '../../domain/time/durations';

@@ -8,8 +8,7 @@ import type { Trip } from '../../types/entities';
 import { MultiChoiceChips } from '../common/ChipGroups';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { LabelledSection } from '../common/LabelledSection';
-import { SurfaceCard } from '../common/SurfaceCard';
-import { SwitchRow } from '../common/SwitchRow';
+import { HorizontalStack } from '../common/Stacks';
 import { CollapsibleSection } from '../form/CollapsibleSection';
 import { NamePromptSheet } from '../form/NamePromptSheet';
 
@@ -58,13 +57,20 @@ export function TacticsSection({ latestTrips }: { latestTrips: Trip[] }): ReactE
   return (
     <CollapsibleSection title="Tactics" summary={summary || 'Calls, rattling, scents and decoys'}>
       <TacticChips kind="calls" latestTrips={latestTrips} />
-      <SurfaceCard isFlush>
-        <SwitchRow
-          title="Rattling"
-          isOn={rattling === true}
-          onChange={isOn => applyChanges({ rattling: isOn })}
-        />
-      </SurfaceCard>
+      <LabelledSection label="Rattling">
+        <HorizontalStack role="radiogroup" aria-label="Rattling">
+          {[true, false].map(option => (
+            <ChoiceChip
+              key={String(option)}
+              role="radio"
+              label={option ? 'Yes' : 'No'}
+              icon={option === rattling ? 'check' : undefined}
+              isSelected={option === rattling}
+              onPress={() => applyChanges({ rattling: option === rattling ? null : option })}
+            />
+          ))}
+        </HorizontalStack>
+      </LabelledSection>
       <TacticChips kind="scents" latestTrips={latestTrips} />
       <TacticChips kind="decoys" latestTrips={latestTrips} />
     </CollapsibleSection>

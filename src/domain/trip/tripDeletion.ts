@@ -1,6 +1,6 @@
 import type { Photo, Sign } from '../../types/entities';
 import type { TripRecords } from '../../types/readModels';
-import { formatCountedNoun, joinWithAnd } from '../text';
+import { createZeroCounts, formatRecordCounts } from '../recordCounts';
 
 /** Sign that is also linked to a spot outlives the trip, with its photos. */
 export function selectDeletedDependents({ signs, photos }: Pick<TripRecords, 'signs' | 'photos'>): {
@@ -14,20 +14,18 @@ export function selectDeletedDependents({ signs, photos }: Pick<TripRecords, 'si
   };
 }
 
-/** Returns the confirmation's sentences on what goes with the trip and what stays. */
+/** Returns the confirmation's sentences on what is deleted with the trip and what is kept. */
 export function describeTripDeletion(records: TripRecords): string {
   const { signs, photos } = selectDeletedDependents(records);
-  const counts = {
+  const deletedRecords = formatRecordCounts({
+    ...createZeroCounts(),
     sighting: records.sightings.length,
     harvest: records.harvests.length,
-    'sign pin': signs.length,
+    sign: signs.length,
     photo: photos.length,
-  };
-  const countLabels = Object.entries(counts).flatMap(([noun, count]) =>
-    count > 0 ? [formatCountedNoun(count, noun)] : [],
-  );
+  });
   return [
-    countLabels.length > 0 && `Its ${joinWithAnd(countLabels)} will be deleted too.`,
+    deletedRecords && `Its ${deletedRecords} will be deleted too.`,
     signs.length < records.signs.length && 'Sign kept with a spot stays.',
   ]
     .filter(Boolean)

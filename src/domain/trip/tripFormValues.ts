@@ -14,17 +14,20 @@ import {
 } from './tripLocation';
 import type { TripSpan } from './tripTimes';
 
-function createStoredTripValues({ trip, weather, photos }: TripRecords): TripFormValues {
+function createStoredTripValues({ trip, weather, photos }: TripRecords, now: IsoInstant): TripFormValues {
+  // An outdated reading describes another time or location, so it does not prefill manual weather.
+  const weatherFields = toWeatherFields(weather?.isOutdated ? null : weather);
   const { spotId, lat, lon, createdAt, updatedAt, ...fields } = trip;
   return {
     ...fields,
+    openedAt: now,
     timeMode: 'instant',
     location: copyTripLocation(trip),
     locationName: trip.locationName ?? '',
     savesAsSpot: false,
     inheritsSetup: false,
-    weather: toWeatherFields(weather),
-    initialWeather: toWeatherFields(weather),
+    weather: weatherFields,
+    initialWeather: weatherFields,
     notes: trip.notes ?? '',
     photos: photos.filter(photo => photo.ownerId === trip.id),
   };
@@ -48,11 +51,12 @@ export function createTripFormValues(
   newTripId: string,
   now: IsoInstant,
 ): TripFormValues {
-  if (data.storedRecords) return createStoredTripValues(data.storedRecords);
+  if (data.storedRecords) return createStoredTripValues(data.storedRecords, now);
   const { templateTrip } = data;
   const sourceTrip: Trip | undefined = templateTrip ?? data.latestTrips[0];
   const values: TripFormValues = {
     id: newTripId,
+    openedAt: now,
     timeMode: 'now',
     startAt: now,
     endAt: null,
@@ -79,11 +83,15 @@ export function createTripFormValues(
   return { ...values, ...computeLocationChanges(values, selectInitialLocation(data), data, now) };
 }
 
-export function isStartingNow(
-  { timeMode, startAt }: Pick<TripFormValues, 'timeMode' | 'startAt'>,
-  now: IsoInstant,
-): boolean {
-  return timeMode === 'now' || (timeMode === 'wallClock' && Math.abs(getElapsedMs(startAt, now)) <= HOUR_MS);
+/** Compares with openedAt, so that the result does not change while the editor stays open. */
+export function isStartingNow({
+  timeMode,
+  startAt,
+  openedAt,
+}: Pick<TripFormValues, 'timeMode' | 'startAt' | 'openedAt'>): boolean {
+  return (
+    timeMode === 'now' || (timeMode === 'wallClock' && Math.abs(getElapsedMs(startAt, openedAt)) <= HOUR_MS)
+  );
 }
 
 function computeSpanAtLocation(
@@ -112,9 +120,8 @@ export function computeLocationChanges(
 ): Partial<TripFormValues> {
   const timeZone = location ? findTimeZone(location, deviceTimeZone) : deviceTimeZone;
   const setup = spotLatestTrips.find(({ spotId }) => spotId === location?.spotId);
-  // A name that the hunter typed survives a corrected pin.
-  const keepsTypedName =
-    !location?.locationName && values.locationName !== (values.location?.locationName ?? '');
+  const hasTypedName = values.savesAsSpot || values.locationName !== (values.location?.locationName ?? '');
+  const keepsTypedName = hasTypedName && !location?.spotId;
   return {
     location,
     ...computeSpanAtLocation(values, location, timeZone, now),

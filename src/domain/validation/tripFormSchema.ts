@@ -29,6 +29,8 @@ export type WeatherFields = z.output<typeof weatherFieldsSchema>;
 export const tripFormSchema = z
   .object({
     id: z.string(),
+    /** When the editor first opened. */
+    openedAt: z.iso.datetime(),
     /** When the time zone changes, `wallClock` times keep their clock reading and `instant` times keep their instant. */
     timeMode: z.enum([...TIME_PRESET_NAMES, 'wallClock', 'instant']),
     startAt: z.iso.datetime('Choose when the trip started.'),

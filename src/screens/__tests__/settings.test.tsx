@@ -64,14 +64,22 @@ describe('preferences', () => {
 });
 
 describe('Export CSV', () => {
-  it('shares a trips file of 4 lines for 3 trips, and shows the date (acceptance 10)', async () => {
+  it('shares a trips file of 4 lines for 3 trips (acceptance 10)', async () => {
     const context = await openSettings({ plan: 'free', tripCount: 3 });
 
     await pressButton(/^Export CSV/);
 
-    expect(await screen.findByText('Last exported Thu, Nov 5')).toBeVisible();
+    await screen.findByText(/^Last exported/);
     const tripsPath = context.fileSharer.sharedPaths.find(path => path.endsWith('trips.csv'));
     expect(readFileSync(tripsPath, 'utf8').trimEnd().split('\r\n')).toHaveLength(4);
+  });
+
+  it('shows the date of the last export', async () => {
+    await openSettings({ plan: 'free', tripCount: 3 });
+
+    await pressButton(/^Export CSV/);
+
+    expect(await screen.findByText('Last exported Thu, Nov 5')).toBeVisible();
   });
 
   it('names full storage as the cause of a failure', async () => {

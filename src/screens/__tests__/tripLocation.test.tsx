@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { createTestContext } from '../../../test/createTestContext';
 import { createSpotFixture, createTripFixture, TEST_NOW } from '../../../test/fixtures';
 import { pickMapLocation } from '../../../test/mapActions';
-import { launchApp } from '../../../test/renderApp';
+import { launchApp, restartApp } from '../../../test/renderApp';
 import {
   fillField,
   openFirstTrip,
@@ -11,6 +11,7 @@ import {
   pressCheckbox,
   pressRadio,
   saveTripEditor,
+  waitForRows,
 } from '../../../test/screenActions';
 import { listRows } from '../../../test/storedState';
 
@@ -20,8 +21,8 @@ const lastTrip = createTripFixture({ spotId: creekSpot.id, standType: 'saddle' }
 const HOME = { lat: 44.81, lon: -91.5 };
 
 /** Starts the app with a position provider whose requests stay pending until the test settles them. */
-async function launchWithPendingPosition() {
-  const context = await createTestContext({ records: { spot: [creekSpot, ridgeSpot], trip: [lastTrip] } });
+async function launchWithPendingPosition(records = { spot: [creekSpot, ridgeSpot], trip: [lastTrip] }) {
+  const context = await createTestContext({ records });
   const resolvers = [];
   context.positionProvider.getPosition = jest.fn(() => new Promise(resolve => resolvers.push(resolve)));
   const settleRequests = result => act(async () => resolvers.splice(0).forEach(resolve => resolve(result)));
@@ -154,4 +155,29 @@ it('keeps the location and stand of Hunt here again despite a fix', async () => 
 
   const expectedFields = { spotId: creekSpot.id, standType: 'saddle' };
   expect(await listRows(context, 'trip')).toMatchObject([expectedFields, expectedFields]);
+});
+
+it('keeps the preselected fix in a draft restored hours later', async () => {
+  const { context, deliverFix } = await openNewTrip();
+  await deliverFix(ridgeSpot);
+  await pressButton('Pick a date and time');
+  await pickDateTime(/^Start time/, '13:55');
+  await waitForRows(context, 'draft', [{ routeName: 'TripEditor' }]);
+  context.scenario.now = '2026-11-05T23:00:00.000Z';
+
+  await restartApp(context);
+
+  expect(await screen.findByLabelText(/^Location:/)).toHaveTextContent(/Oak Ridge/);
+});
+
+it('keeps a typed name when a late fix arrives', async () => {
+  const { deliverFix } = await launchWithPendingPosition({
+    trip: [createTripFixture({ locationName: 'Farm' })],
+  });
+  await pressButton('New trip');
+  await fillField('Location name', 'Farm ladder');
+
+  await deliverFix(creekSpot);
+
+  expect(screen.getByLabelText('Location name')).toHaveDisplayValue('Farm ladder');
 });

@@ -34,7 +34,7 @@ describe('importPhotos', () => {
     expect(await importPhotos(context, 'camera', 50)).toMatchObject({ photos: { length: 1 }, failure: null });
   });
 
-  it('skips an unreadable photo, keeps the rest and leaves no temporary file', async () => {
+  it('skips an unreadable photo and keeps the rest', async () => {
     const context = await createTestContext();
     context.photoSource.pickedContents = ['a', UNREADABLE_PHOTO, 'c'];
 
@@ -42,6 +42,14 @@ describe('importPhotos', () => {
 
     expect(failure).toBe('unreadable');
     expect(listPhotoFileNames(context)).toHaveLength(2);
+  });
+
+  it('deletes the temporary files of readable and unreadable photos', async () => {
+    const context = await createTestContext();
+    context.photoSource.pickedContents = ['a', UNREADABLE_PHOTO];
+
+    await importPhotos(context, 'library', 0);
+
     expect(readdirSync(context.fileStore.cacheDirectory)).toEqual([]);
   });
 

@@ -107,3 +107,14 @@ describe('getLatestWeather while offline', () => {
     expect((await getLatestWeather(context, { lat: 39, lon: -106 })).report).toBeNull();
   });
 });
+
+it('does not carry the wind of an outdated reading into manual weather', async () => {
+  const context = await createProContext([
+    createWeatherFixture(trip, { source: 'auto', windDirDeg: 315, isOutdated: true }),
+  ]);
+  const form = await createTripFormOutput(context, { tripId: trip.id });
+
+  await saveTripForm(context, { ...form, weather: { ...form.weather, tempC: 5 } });
+
+  expect(await listRows(context, 'weather')).toMatchObject([{ source: 'manual', windDirDeg: null }]);
+});
