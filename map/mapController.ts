@@ -1,6 +1,12 @@
 import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import { createBoundsTarget } from '../src/domain/map/cameraTargets';
-import type { AppMessage, MapDisplayOptions, MapPin, PinIcon } from '../src/domain/map/mapMessages';
+import type {
+  AppMessage,
+  MapDisplayOptions,
+  MapPageMode,
+  MapPin,
+  PinIcon,
+} from '../src/domain/map/mapMessages';
 import { postPageMessage } from './appBridge';
 import { easeToTarget, getMetersPerPixel, reportCameraMoves, revealPoint } from './camera';
 import { toCoordinates } from './geoJson';
@@ -15,7 +21,11 @@ export interface MapController {
 }
 
 /** Connects `map`, whose style has loaded, to the app. */
-export function createMapController(map: MapLibreMap, initialOptions: MapDisplayOptions): MapController {
+export function createMapController(
+  map: MapLibreMap,
+  mode: MapPageMode,
+  initialOptions: MapDisplayOptions,
+): MapController {
   const pinOverlay = createPinOverlay(map);
   const standDiagram = createStandDiagram(map);
   let options = initialOptions;
@@ -77,6 +87,8 @@ export function createMapController(map: MapLibreMap, initialOptions: MapDisplay
   }
 
   subscribeToPresses(map, {
+    // In the picker a long press moves the camera, which would end the drag.
+    waitsForRelease: mode === 'picker',
     onPress: handlePress,
     onLongPress: point => postPageMessage({ type: 'mapLongPressed', point }),
   });

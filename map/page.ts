@@ -20,7 +20,7 @@ async function startMap({
   map.on('webglcontextlost', () => postPageMessage({ type: 'webGlContextLost' }));
   jumpToTarget(map, target, options.insets);
   await map.once('style.load');
-  return createMapController(map, options);
+  return createMapController(map, mode, options);
 }
 
 let controllerPromise: Promise<MapController | null> | undefined;

@@ -2,7 +2,9 @@ import type { Map as MapLibreMap, MapMouseEvent } from 'maplibre-gl';
 import type { Coordinates } from '../src/types/entities';
 import { toCoordinates } from './geoJson';
 
-interface PressListeners {
+interface PressOptions {
+  /** Reports a long press when the pointer lifts, so that a pause before a drag is not one. */
+  waitsForRelease: boolean;
   onPress(event: MapMouseEvent): void;
   onLongPress(point: Coordinates): void;
 }
@@ -12,14 +14,19 @@ const LONG_PRESS_DELAY_MS = 500;
 const LONG_PRESS_TOLERANCE_PIXELS = 12;
 
 /** MapLibre has no long-press event, and iOS sends no `contextmenu`, so this times the pointer. */
-export function subscribeToPresses(map: MapLibreMap, { onPress, onLongPress }: PressListeners): void {
+export function subscribeToPresses(
+  map: MapLibreMap,
+  { waitsForRelease, onPress, onLongPress }: PressOptions,
+): void {
   const canvas = map.getCanvas();
   let timeoutId: number | undefined;
   let startPoint = { x: 0, y: 0 };
   let wasLongPress = false;
+  let heldPoint: Coordinates | null = null;
 
   function cancelLongPress(): void {
     window.clearTimeout(timeoutId);
+    heldPoint = null;
   }
 
   canvas.addEventListener('pointerdown', ({ isPrimary, x, y }) => {
@@ -30,13 +37,17 @@ export function subscribeToPresses(map: MapLibreMap, { onPress, onLongPress }: P
     const point = toCoordinates(map.unproject([x, y]));
     timeoutId = window.setTimeout(() => {
       wasLongPress = true;
-      onLongPress(point);
+      if (waitsForRelease) heldPoint = point;
+      else onLongPress(point);
     }, LONG_PRESS_DELAY_MS);
   });
   canvas.addEventListener('pointermove', ({ x, y }) => {
     if (Math.hypot(x - startPoint.x, y - startPoint.y) > LONG_PRESS_TOLERANCE_PIXELS) cancelLongPress();
   });
-  canvas.addEventListener('pointerup', cancelLongPress);
+  canvas.addEventListener('pointerup', () => {
+    if (heldPoint) onLongPress(heldPoint);
+    cancelLongPress();
+  });
   canvas.addEventListener('pointercancel', cancelLongPress);
   canvas.addEventListener('contextmenu', event => event.preventDefault());
   map.on('click', event => {

@@ -28,7 +28,7 @@ function listPageMessages(page, type) {
   );
 }
 
-async function openMapPage(page, { zoom = 16, pins = [] } = {}) {
+async function openMapPage(page, { mode = 'journal', zoom = 16, pins = [] } = {}) {
   await page.addInitScript(() => {
     window.pageMessages = [];
     window.ReactNativeWebView = { postMessage: text => window.pageMessages.push(JSON.parse(text)) };
@@ -37,7 +37,7 @@ async function openMapPage(page, { zoom = 16, pins = [] } = {}) {
   await expect.poll(() => listPageMessages(page, 'ready')).toHaveLength(1);
   await sendAppMessage(page, {
     type: 'createMap',
-    mode: 'journal',
+    mode,
     options: DEFAULT_DISPLAY_OPTIONS,
     target: { center: CENTER, zoom },
   });
@@ -160,4 +160,19 @@ test('reports a held touch as a long press at its coordinates', async ({ page, c
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: [{ x: 195, y: 422 }] });
 
   await expect.poll(() => listPageMessages(page, 'mapLongPressed')).toMatchObject([{ point: CENTER }]);
+});
+
+test('pans the picker when a drag starts after a pause', async ({ page }) => {
+  await openMapPage(page, { mode: 'picker' });
+  await page.mouse.move(195, 422);
+  await page.mouse.down();
+  await page.waitForTimeout(900);
+
+  await page.mouse.move(120, 422, { steps: 4 });
+  await page.mouse.up();
+
+  await expect
+    .poll(() => listPageMessages(page, 'cameraMoved'))
+    .toContainEqual(expect.objectContaining({ isGesture: true }));
+  expect(await listPageMessages(page, 'mapLongPressed')).toEqual([]);
 });

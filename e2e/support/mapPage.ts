@@ -22,7 +22,7 @@ export async function longPressMap(page) {
 
 export async function dragMap(page, deltaX, deltaY) {
   const { x, y, width, height } = await locateMapCanvas(page).boundingBox();
-  await page.mouse.move(x + width / 2, y + height / 2);
+  await locateMapCanvas(page).hover();
   await page.mouse.down();
   await page.mouse.move(x + width / 2 + deltaX, y + height / 2 + deltaY, { steps: 4 });
   await page.mouse.up();
