@@ -74,7 +74,7 @@ export async function revealPoint(map: MapLibreMap, point: Coordinates, insets: 
   if (overlap > 0 && hasRoom && isInView(map, point)) map.panBy([0, overlap], { duration: EASE_DURATION_MS });
 }
 
-/** Reports the end of every move. A gesture is also reported as it goes, so that the picker's readout follows it. */
+/** Reports the end of every move. A gesture is also reported while in progress, so that the picker's readout follows it. */
 export function reportCameraMoves(map: MapLibreMap): void {
   let lastReportMs = 0;
   function reportCamera(isGesture: boolean): void {

@@ -55,7 +55,7 @@ export function useJournalMap(
     return visiblePins.filter(pin => selectedIds.has(pin.id));
   }, [visiblePins, selection]);
   const droppedPin = selection?.pinIds.length === 0 ? selection.point : null;
-  // The marker of a single pin follows it when it is edited, and goes when it is deleted or hidden.
+  // The marker of a single pin follows it when it is edited, and is removed with it.
   const selectedPoint = selectedPins.length > 1 ? selection?.point : selectedPins[0];
 
   const bridge = useMapBridge({

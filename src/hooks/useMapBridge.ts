@@ -46,7 +46,7 @@ function serializeMessage(message: AppMessage): string {
   return JSON.stringify(message);
 }
 
-/** Keeps the map page in step with its input, and restores the page after a reload or a crash. */
+/** Keeps the map page synchronized with its input, and restores the page after a reload or a crash. */
 export function useMapBridge({
   mode,
   openingTarget,

@@ -11,7 +11,7 @@ export interface MapPosition {
   /** The status of the hunter's own request. The automatic request never reports a failure. */
   status: PositionStatus;
   hasFailed: boolean;
-  locateHunter(): Promise<void>;
+  requestCurrentPosition(): Promise<void>;
   /** Clears a failure, and ignores the fix of a request that is still pending. */
   dismissRequest(): void;
 }
@@ -19,7 +19,7 @@ export interface MapPosition {
 /** The map does not track the hunter, so it stops showing a fix after this interval. */
 const FIX_LIFETIME_MS = 5 * MINUTE_MS;
 
-/** Requests a fix without a permission prompt whenever `isVisible` becomes true. Only `locateHunter` prompts. */
+/** Requests a fix without a permission prompt whenever `isVisible` becomes true. Only `requestCurrentPosition` prompts. */
 export function useMapPosition(onLocated: (fix: PositionFix) => void, isVisible = true): MapPosition {
   const nowMs = Date.parse(useCurrentInstant());
   const { fix: automaticFix, requestPosition: requestAutomaticPosition } = usePositionRequest();
@@ -29,7 +29,7 @@ export function useMapPosition(onLocated: (fix: PositionFix) => void, isVisible 
     if (isVisible) requestAutomaticPosition({ canPrompt: false });
   }, [isVisible, requestAutomaticPosition]);
 
-  async function locateHunter(): Promise<void> {
+  async function requestCurrentPosition(): Promise<void> {
     const fix = await manualRequest.requestPosition({ canPrompt: true });
     if (fix) onLocated(fix);
   }
@@ -42,7 +42,7 @@ export function useMapPosition(onLocated: (fix: PositionFix) => void, isVisible 
     currentFix: latestFix && nowMs - latestFix.timestampMs < FIX_LIFETIME_MS ? latestFix : null,
     status: manualRequest.status,
     hasFailed: ['denied', 'disabled', 'unavailable'].includes(manualRequest.status),
-    locateHunter,
+    requestCurrentPosition,
     dismissRequest: manualRequest.cancelRequest,
   };
 }

@@ -4,7 +4,7 @@ import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GUTTER, palette } from '../../theme';
 
-export const FOOTER_PADDING = 12;
+const FOOTER_PADDING = 12;
 
 export function FooterBar({ children }: { children: ReactNode }): ReactElement {
   const insets = useSafeAreaInsets();

@@ -30,7 +30,7 @@ export function CameraControls({ position, onZoom }: Props): ReactElement {
             icon={position.currentFix ? 'crosshairs-gps' : 'crosshairs'}
             color={position.currentFix ? 'weather' : 'onSurface'}
             label="My position"
-            onPress={position.locateHunter}
+            onPress={position.requestCurrentPosition}
           />
         )}
       </View>

@@ -1,7 +1,5 @@
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { formatLatLon } from '../../domain/geography';
 import { useLocationPicker } from '../../hooks/useLocationPicker';
 import { GUTTER } from '../../theme';
@@ -9,7 +7,7 @@ import type { Coordinates } from '../../types/entities';
 import type { PickedLocation, SpotWithTripCount } from '../../types/readModels';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
-import { FOOTER_PADDING, FooterBar } from '../common/FooterBar';
+import { StickyFooterBar } from '../common/FooterBar';
 import { IconDisc } from '../common/IconDisc';
 import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { CameraControls } from './CameraControls';
@@ -50,7 +48,6 @@ function LocationReadout({
 }
 
 export function LocationPickerBody({ initialCoordinates, spots, onConfirm }: Props): ReactElement {
-  const insets = useSafeAreaInsets();
   const picker = useLocationPicker(initialCoordinates, spots);
   const { bridge, position, entry, location } = picker;
 
@@ -91,21 +88,19 @@ export function LocationPickerBody({ initialCoordinates, spots, onConfirm }: Pro
           </>
         )}
       </VerticalStack>
-      <KeyboardStickyView offset={{ opened: Math.max(0, insets.bottom - FOOTER_PADDING) }}>
-        <FooterBar>
-          {!entry.isPending && (
-            <LocationReadout
-              location={location}
-              hint={bridge.failure ? 'Enter coordinates or pick a spot.' : 'Drag or tap the map to move it.'}
-            />
-          )}
-          <ActionButton
-            label="Use this location"
-            isDisabled={!location && !entry.isPending}
-            onPress={confirmLocation}
+      <StickyFooterBar>
+        {!entry.isPending && (
+          <LocationReadout
+            location={location}
+            hint={bridge.failure ? 'Enter coordinates or pick a spot.' : 'Drag or tap the map to move it.'}
           />
-        </FooterBar>
-      </KeyboardStickyView>
+        )}
+        <ActionButton
+          label="Use this location"
+          isDisabled={!location && !entry.isPending}
+          onPress={confirmLocation}
+        />
+      </StickyFooterBar>
     </>
   );
 }

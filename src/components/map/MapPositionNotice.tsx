@@ -10,7 +10,7 @@ export function MapPositionNotice({ position }: { position: MapPosition }): Reac
     <View style={styles.surface}>
       <PositionFailureNotice
         status={position.status}
-        onRetry={position.locateHunter}
+        onRetry={position.requestCurrentPosition}
         alternativeAction={{ label: 'Pan by hand', onPress: position.dismissRequest }}
       />
     </View>
