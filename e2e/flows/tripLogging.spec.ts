@@ -96,3 +96,13 @@ test('swipes between photos in the viewer', async ({ page }) => {
     await expect(locateText(page, '2 of 2')).toBeVisible({ timeout: 2000 });
   }).toPass({ timeout: 30_000 });
 });
+
+test('removes a deleted trip from the list', async ({ page }) => {
+  await openPreview(page, { tripCount: 3 });
+  await tapFirstTrip(page);
+
+  await tapButton(page, 'Delete trip');
+  await tapButton(page, 'Delete');
+
+  await expect(page.getByTestId('trip-card')).toHaveCount(2);
+});
