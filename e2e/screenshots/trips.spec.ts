@@ -35,6 +35,8 @@ test('first trip', async ({ page }) => {
   await tapButton(page, 'Save trip');
   await tapButton(page, 'Back');
   await captureState(page, 'trips-in-progress');
+  await tapButton(page, 'End trip');
+  await captureState(page, 'trips-ended');
 });
 
 test('trip list and editor', async ({ page }) => {

@@ -27,6 +27,8 @@ export interface SpeciesProfile extends SpeciesTraits {
   pluralName?: string;
   /** Other names for the same species, in lower case. */
   synonyms?: readonly string[];
+  /** Narrower names that find this entry in the catalogue's search, in lower case. */
+  keywords?: string;
 }
 
 const DEER: SpeciesTraits = {
@@ -122,6 +124,7 @@ export const SPECIES_PROFILES: readonly SpeciesProfile[] = [
     name: 'Duck',
     pluralName: 'Ducks',
     icon: 'duck',
+    keywords: 'mallard, teal, wood duck, pintail, gadwall, wigeon, canvasback, redhead, scaup, waterfowl',
     classes: ['drake', 'hen'],
     tactics: TACTIC_CATALOG.duck,
   },
@@ -130,6 +133,7 @@ export const SPECIES_PROFILES: readonly SpeciesProfile[] = [
     name: 'Goose',
     pluralName: 'Geese',
     icon: 'canadian-goose',
+    keywords: 'canada goose, snow goose, specklebelly, brant, waterfowl',
     classes: [],
     tactics: TACTIC_CATALOG.goose,
   },
@@ -144,7 +148,7 @@ export const SPECIES_PROFILES: readonly SpeciesProfile[] = [
     classes: [],
     tactics: TACTIC_CATALOG.dove,
   },
-  { ...SMALL_GAME, name: 'Rabbit', pluralName: 'Rabbits' },
+  { ...SMALL_GAME, name: 'Rabbit', pluralName: 'Rabbits', keywords: 'cottontail, jackrabbit, hare' },
   { ...SMALL_GAME, name: 'Squirrel', pluralName: 'Squirrels', icon: 'squirrel' },
   { ...PREDATOR, name: 'Coyote', pluralName: 'Coyotes', icon: 'wolf-howl' },
   { ...PREDATOR, name: 'Fox', pluralName: 'Foxes', icon: 'fox' },

@@ -95,3 +95,24 @@ export async function renameTripsAtSpot(database: JournalDatabase, { id, name }:
 export async function deleteTripRow(database: JournalDatabase, tripId: string): Promise<void> {
   await database.deleteFrom('trip').where('id', '=', tripId).execute();
 }
+
+/** Lists the trips without a spot within 0.01° of latitude (1.1 km) of `spot`. */
+export function listUnlinkedTripsNear(
+  database: JournalDatabase,
+  spot: Spot,
+): Promise<Pick<Trip, 'id' | 'lat' | 'lon' | 'locationName'>[]> {
+  return database
+    .selectFrom('trip')
+    .select(['id', 'lat', 'lon', 'locationName'])
+    .where('spotId', 'is', null)
+    .where(builder => builder.between('lat', spot.lat - 0.01, spot.lat + 0.01))
+    .execute();
+}
+
+export async function linkTripsToSpot(
+  database: JournalDatabase,
+  tripIds: string[],
+  spotId: string,
+): Promise<void> {
+  await database.updateTable('trip').set({ spotId }).where('id', 'in', tripIds).execute();
+}

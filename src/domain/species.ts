@@ -26,7 +26,9 @@ export function getSpeciesProfile(speciesName: string): SpeciesProfile {
 export function searchSpecies(query: string, usedNames: readonly string[]): SpeciesProfile[] {
   const queryKey = toSearchKey(query);
   const profiles = new Set([...SPECIES_PROFILES, ...usedNames.map(getSpeciesProfile)]);
-  return [...profiles].filter(profile => listSpeciesSearchKeys(profile).some(key => key.includes(queryKey)));
+  return [...profiles].filter(profile =>
+    [...listSpeciesSearchKeys(profile), profile.keywords ?? ''].some(key => key.includes(queryKey)),
+  );
 }
 
 /** Returns true when `query` is not empty and names neither a catalogue species nor one of `usedNames`. */

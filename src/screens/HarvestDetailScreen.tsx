@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { NotesCard } from '../components/common/NotesCard';
 import { RecordLoader } from '../components/common/RecordLoader';
-import { HarvestFiguresCard } from '../components/fieldRecord/HarvestFiguresCard';
+import { HarvestFigures } from '../components/fieldRecord/HarvestFigures';
 import { RecordDetailLayout } from '../components/fieldRecord/RecordDetailLayout';
-import { RecordLinksCard } from '../components/fieldRecord/RecordLinksCard';
 import { presentHarvest } from '../components/fieldRecord/recordPresentation';
-import { getOwnPin } from '../domain/fieldRecordFormValues';
 import { joinDetails } from '../domain/text';
 import { useUnitSystem } from '../hooks/storeHooks';
 import type { RootScreenProps } from '../navigation/routeParams';
@@ -21,12 +18,12 @@ export function HarvestDetailScreen({ navigation, route }: RootScreenProps<'Harv
           record={presentHarvest(harvest, units)}
           overline={joinDetails([`${harvest.species} harvest`, harvest.weapon])}
           timeZone={trip.timeZone}
+          notes={harvest.notes}
           photos={photos}
+          trip={trip}
           onEdit={() => navigation.navigate('HarvestEditor', { tripId: trip.id, harvestId })}
         >
-          <HarvestFiguresCard harvest={harvest} />
-          <NotesCard notes={harvest.notes} />
-          <RecordLinksCard point={getOwnPin(harvest) ?? trip} trip={trip} />
+          <HarvestFigures harvest={harvest} />
         </RecordDetailLayout>
       )}
     </RecordLoader>

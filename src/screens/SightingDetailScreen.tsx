@@ -1,13 +1,10 @@
 import type { ReactElement } from 'react';
-import { FactsCard } from '../components/common/FactsCard';
-import { NotesCard } from '../components/common/NotesCard';
+import { CaptionedFigure } from '../components/common/CaptionedFigure';
 import { RecordLoader } from '../components/common/RecordLoader';
+import { HorizontalStack } from '../components/common/Stacks';
 import { RecordDetailLayout } from '../components/fieldRecord/RecordDetailLayout';
-import { RecordLinksCard } from '../components/fieldRecord/RecordLinksCard';
 import { presentSighting } from '../components/fieldRecord/recordPresentation';
 import { DIRECTION_NAMES } from '../data/enumLabels';
-import { getOwnPin } from '../domain/fieldRecordFormValues';
-import { getSpeciesProfile } from '../domain/species';
 import { capitalizeFirst } from '../domain/text';
 import { formatMeasurement } from '../domain/units/measurementLabels';
 import { useUnitSystem } from '../hooks/storeHooks';
@@ -21,25 +18,30 @@ export function SightingDetailScreen({ navigation, route }: RootScreenProps<'Sig
     <RecordLoader query={useFindSightingDetailQuery(sightingId)}>
       {({ record: sighting, trip, photos }) => (
         <RecordDetailLayout
-          record={{
-            ...presentSighting(sighting, units),
-            icon: { game: getSpeciesProfile(sighting.species).icon },
-          }}
+          record={presentSighting(sighting, units)}
           overline={`${sighting.species} sighting`}
           timeZone={trip.timeZone}
+          notes={sighting.notes}
           photos={photos}
+          trip={trip}
           onEdit={() => navigation.navigate('SightingEditor', { tripId: trip.id, sightingId })}
         >
-          <FactsCard
-            title="Movement"
-            facts={{
-              Distance:
-                sighting.distanceYd !== null && formatMeasurement(sighting.distanceYd, 'distance', units, 0),
-              Heading: sighting.travelDir && capitalizeFirst(DIRECTION_NAMES[sighting.travelDir]),
-            }}
-          />
-          <NotesCard notes={sighting.notes} />
-          <RecordLinksCard point={getOwnPin(sighting) ?? trip} trip={trip} />
+          {(sighting.distanceYd !== null || sighting.travelDir) && (
+            <HorizontalStack wraps>
+              {sighting.distanceYd !== null && (
+                <CaptionedFigure
+                  value={formatMeasurement(sighting.distanceYd, 'distance', units, 0)}
+                  caption="Distance"
+                />
+              )}
+              {sighting.travelDir && (
+                <CaptionedFigure
+                  value={capitalizeFirst(DIRECTION_NAMES[sighting.travelDir])}
+                  caption="Heading"
+                />
+              )}
+            </HorizontalStack>
+          )}
         </RecordDetailLayout>
       )}
     </RecordLoader>

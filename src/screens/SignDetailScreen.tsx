@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { NotesCard } from '../components/common/NotesCard';
 import { RecordLoader } from '../components/common/RecordLoader';
 import { RecordDetailLayout } from '../components/fieldRecord/RecordDetailLayout';
-import { RecordLinksCard } from '../components/fieldRecord/RecordLinksCard';
 import { presentSign } from '../components/fieldRecord/recordPresentation';
 import { capitalizeFirst } from '../domain/text';
 import type { RootScreenProps } from '../navigation/routeParams';
@@ -17,12 +15,12 @@ export function SignDetailScreen({ navigation, route }: RootScreenProps<'SignDet
           record={presentSign(sign)}
           overline={sign.freshness ? `${capitalizeFirst(sign.freshness)} sign` : 'Sign'}
           timeZone={sign.timeZone}
+          notes={sign.notes}
           photos={photos}
+          trip={trip}
+          spot={spot}
           onEdit={() => navigation.navigate('SignEditor', { signId })}
-        >
-          <NotesCard notes={sign.notes} />
-          <RecordLinksCard point={sign} trip={trip} spot={spot} />
-        </RecordDetailLayout>
+        />
       )}
     </RecordLoader>
   );

@@ -14,12 +14,11 @@ import { PhotoStrip } from '../components/photo/PhotoStrip';
 import { AddRecordBar } from '../components/trip/AddRecordBar';
 import { TripConditions } from '../components/trip/TripConditions';
 import { DIAGRAM_HEIGHT, TripDetailHeader } from '../components/trip/TripDetailHeader';
-import { TripProgressCard } from '../components/trip/TripProgressCard';
+import { TripEndSection } from '../components/trip/TripEndSection';
 import { TripSetupCard } from '../components/trip/TripSetupCard';
 import { TripWeatherCard } from '../components/weather/TripWeatherCard';
 import { formatLocationName } from '../domain/geography';
 import { describeTripDeletion } from '../domain/trip/tripDeletion';
-import { isTripInProgress } from '../domain/trip/tripTimes';
 import { useUnitSystem } from '../hooks/storeHooks';
 import { useCurrentInstant } from '../hooks/useCurrentInstant';
 import { useStartTrip } from '../hooks/useStartTrip';
@@ -50,7 +49,7 @@ function TripDetailContent({ detail }: { detail: TripDetail }): ReactElement {
         collapseOffset={DIAGRAM_HEIGHT / 2}
       >
         <TripDetailHeader detail={detail} records={records} now={now} />
-        {isTripInProgress(trip, now) && <TripProgressCard trip={trip} now={now} />}
+        <TripEndSection trip={trip} now={now} />
         <RecordTimeline trip={trip} records={records} />
         <TripWeatherCard trip={trip} weather={detail.weather} />
         <DeferredContent>

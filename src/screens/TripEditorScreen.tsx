@@ -50,7 +50,7 @@ function TripForm({ data, navigation, route }: Props & { data: TripEditorData })
       <ConditionsSection storedRecords={storedRecords} isInitiallyExpanded={route.params.opensWeather} />
       <DeferredContent>
         <TacticsSection latestTrips={data.latestTrips} />
-        <NotesField placeholder="How you got in, what you heard, what you'd change" />
+        <NotesField placeholder="How you got in, what you heard" />
         <PhotosField />
       </DeferredContent>
     </EditorLayout>

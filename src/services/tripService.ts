@@ -1,19 +1,19 @@
 import uuid from 'react-native-uuid';
 import { deleteFieldRecordRows } from '../db/fieldRecordRepository';
 import { deletePhotoRows } from '../db/photoRepository';
-import { listTripSightings, upsertSighting } from '../db/sightingRepository';
-import { upsertSpot } from '../db/spotRepository';
 import { countTripsUpTo, deleteTripRow, findTrip, upsertTrip } from '../db/tripRepository';
 import { FREE_TRIP_LIMIT } from '../domain/tierLimits';
-import { truncateToMinute } from '../domain/time/zonedTime';
 import { selectDeletedDependents } from '../domain/trip/tripDeletion';
 import type { TripFormOutput } from '../domain/validation/tripFormSchema';
-import type { Trip } from '../types/entities';
+import { hasSameStartAndLocation } from '../domain/weather/manualWeather';
+import type { IsoInstant, Trip } from '../types/entities';
 import { loadProAccess } from './entitlementService';
 import { writeRecordWithPhotos } from './photoAttachmentService';
 import { deletePhotoFiles } from './photoFileService';
 import { runInTransaction, type ServiceContext } from './serviceContext';
 import { ServiceError } from './ServiceError';
+import { writeSpot } from './spotService';
+import { correctTripRecords } from './tripCorrectionService';
 import { findTripRecords } from './tripQueryService';
 import { writeFormWeather } from './tripWeatherService';
 
@@ -24,12 +24,12 @@ async function assertTripAllowed(context: ServiceContext): Promise<void> {
 }
 
 async function resolveSpotId(
-  { database }: ServiceContext,
+  transaction: ServiceContext,
   { location, locationName, savesAsSpot }: TripFormOutput,
 ): Promise<string | null> {
   if (!savesAsSpot || location.spotId) return location.spotId;
   const spot = { id: uuid.v4(), name: locationName, lat: location.lat, lon: location.lon, notes: null };
-  await upsertSpot(database, spot);
+  await writeSpot(transaction, spot);
   return spot.id;
 }
 
@@ -61,11 +61,8 @@ async function writeTrip(transaction: ServiceContext, form: TripFormOutput): Pro
   };
   await upsertTrip(database, trip);
   await writeFormWeather(transaction, form, trip, storedTrip);
-  if (storedTrip && storedTrip.timeZone !== trip.timeZone) {
-    // A sighting's row stores its hour in the trip's time zone.
-    for (const sighting of await listTripSightings(database, trip.id))
-      await upsertSighting(database, sighting, trip.timeZone);
-  }
+  if (storedTrip && !hasSameStartAndLocation(storedTrip, trip))
+    await correctTripRecords(transaction, storedTrip, trip);
 }
 
 /** Creates or updates the trip `form.id` with its new spot, manual weather and photos, in one transaction. */
@@ -75,15 +72,11 @@ export function saveTripForm(context: ServiceContext, form: TripFormOutput): Pro
   );
 }
 
-export function endTrip(context: ServiceContext, tripId: string): Promise<void> {
+/** A null `endAt` resumes the trip. */
+export function setTripEnd(context: ServiceContext, tripId: string, endAt: IsoInstant | null): Promise<void> {
   return runInTransaction(context, async ({ database, clock }) => {
     const trip = await findTrip(database, tripId);
-    if (!trip || trip.endAt !== null) return;
-    await upsertTrip(database, {
-      ...trip,
-      endAt: truncateToMinute(clock.getNow()),
-      updatedAt: clock.getNow().toISOString(),
-    });
+    if (trip) await upsertTrip(database, { ...trip, endAt, updatedAt: clock.getNow().toISOString() });
   });
 }
 

@@ -9,7 +9,7 @@ import {
 import type { TripFormOutput } from '../domain/validation/tripFormSchema';
 import {
   hasWeatherFields,
-  isSameWeatherTarget,
+  hasSameStartAndLocation,
   isWeatherEdited,
   type WeatherTarget,
 } from '../domain/weather/manualWeather';
@@ -60,7 +60,7 @@ export function attachWeatherReport(
 ): Promise<void> {
   return runInTransaction(context, async ({ database }) => {
     const trip = await findTrip(database, tripId);
-    if (!trip || !isSameWeatherTarget(trip, target)) return;
+    if (!trip || !hasSameStartAndLocation(trip, target)) return;
     if (!replacesManual && (await findTripWeather(database, tripId))?.source === 'manual') return;
     const weatherId = uuid.v4();
     await replaceTripWeather(
@@ -89,7 +89,7 @@ export async function writeFormWeather(
       isOutdated: false,
     });
   }
-  if (!storedTrip || isSameWeatherTarget(storedTrip, trip)) return;
+  if (!storedTrip || hasSameStartAndLocation(storedTrip, trip)) return;
   const weather = await findTripWeather(database, trip.id);
   if (weather?.source === 'auto') await markWeatherOutdated(database, trip.id);
   if (weather?.source === 'manual')

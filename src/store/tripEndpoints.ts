@@ -5,10 +5,10 @@ import type { TripFormOutput } from '../domain/validation/tripFormSchema';
 import { getAstro } from '../services/astroService';
 import { attachPhotos } from '../services/photoAttachmentService';
 import { findTripDetail, loadTripEditorData, type TripEditorRequest } from '../services/tripQueryService';
-import { deleteTripWithRecords, endTrip, saveTripForm } from '../services/tripService';
-import type { Astro, PhotoFile, Trip } from '../types/entities';
+import { deleteTripWithRecords, saveTripForm, setTripEnd } from '../services/tripService';
+import type { Astro, IsoInstant, PhotoFile, Trip } from '../types/entities';
 import type { TripDetail, TripEditorData } from '../types/readModels';
-import { journalApi } from './journalApi';
+import { JOURNAL_TAGS, journalApi } from './journalApi';
 
 export const {
   useFindTripDetailQuery,
@@ -18,7 +18,7 @@ export const {
   useCountFreeTripsUsedQuery,
   useGetAstroQuery,
   useSaveTripMutation,
-  useEndTripMutation,
+  useSetTripEndMutation,
   useDeleteTripMutation,
   useAttachTripPhotosMutation,
 } = journalApi.injectEndpoints({
@@ -45,10 +45,10 @@ export const {
     getAstro: build.query<Astro, AstroRequest>({ query: request => context => getAstro(context, request) }),
     saveTrip: build.mutation<null, TripFormOutput>({
       query: form => context => saveTripForm(context, form),
-      invalidatesTags: ['Trip', 'Spot'],
+      invalidatesTags: JOURNAL_TAGS,
     }),
-    endTrip: build.mutation<null, string>({
-      query: tripId => context => endTrip(context, tripId),
+    setTripEnd: build.mutation<null, { tripId: string; endAt: IsoInstant | null }>({
+      query: request => context => setTripEnd(context, request.tripId, request.endAt),
       invalidatesTags: ['Trip'],
     }),
     deleteTrip: build.mutation<null, string>({

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type ViewStyle } from 'react-native';
-import { GUTTER, MIN_TARGET_SIZE, palette, radii, typeScale } from '../../theme';
+import { FIXED_LAYOUT_FONT_SCALE, GUTTER, MIN_TARGET_SIZE, palette, radii, typeScale } from '../../theme';
 import { TEXT_INPUT_THEME } from '../form/TextField';
 import { AppIcon } from './AppIcon';
 import { IconAction } from './IconAction';
@@ -26,6 +26,7 @@ export function SearchField({ placeholder, onChangeText, style }: Props): ReactE
       <AppIcon icon="magnify" color="caption" />
       <TextInput
         {...TEXT_INPUT_THEME}
+        maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}
         role="searchbox"
         aria-label={placeholder}
         placeholder={placeholder}

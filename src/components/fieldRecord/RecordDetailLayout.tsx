@@ -6,40 +6,41 @@ import { formatZonedDay, formatZonedTime } from '../../domain/time/timeLabels';
 import { useCurrentInstant } from '../../hooks/useCurrentInstant';
 import { useDeleteFieldRecordMutation } from '../../store/fieldRecordEndpoints';
 import { palette, radii } from '../../theme';
-import type { Photo } from '../../types/entities';
-import { RangeRingEmblem } from '../artwork/RangeRingEmblem';
+import type { Photo, Spot, Trip } from '../../types/entities';
 import { AppText } from '../common/AppText';
 import { DeleteRecordButton } from '../common/DeleteRecordButton';
 import { IconAction } from '../common/IconAction';
+import { IconDisc } from '../common/IconDisc';
+import { NotesCard } from '../common/NotesCard';
 import { PressTarget } from '../common/PressTarget';
 import { ScrollContent } from '../common/ScrollContent';
-import { VerticalStack } from '../common/Stacks';
+import { HorizontalStack, VerticalStack } from '../common/Stacks';
 import { StackScreenLayout } from '../common/StackScreenLayout';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { JournalImage } from '../photo/JournalImage';
 import { PhotoStrip } from '../photo/PhotoStrip';
+import { RecordLinksCard } from './RecordLinksCard';
 import type { RecordPresentation } from './recordPresentation';
+import { RecordTripContext } from './RecordTripContext';
 
 interface Props {
   record: RecordPresentation;
   /** The label above the title. */
   overline: string;
   timeZone: string;
+  notes: string | null;
   photos: Photo[];
+  trip: Trip | null;
+  spot?: Spot | null;
   onEdit(): void;
-  children: ReactNode;
+  /** The record's figures. */
+  children?: ReactNode;
 }
 
-function RecordHero({ record, photos }: Pick<Props, 'record' | 'photos'>): ReactElement {
+function LeadPhoto({ photos }: Pick<Props, 'photos'>): ReactNode {
   const navigation = useNavigation();
   const [firstPhoto] = photos;
-  if (!firstPhoto) {
-    return (
-      <SurfaceCard isFeatured>
-        <RangeRingEmblem icon={record.icon} color={record.type} />
-      </SurfaceCard>
-    );
-  }
+  if (!firstPhoto) return null;
   return (
     <PressTarget
       aria-label="View photo"
@@ -57,29 +58,41 @@ export function RecordDetailLayout({
   record,
   overline,
   timeZone,
+  notes,
   photos,
+  trip,
+  spot,
   onEdit,
   children,
 }: Props): ReactElement {
   const now = useCurrentInstant();
   const [deleteFieldRecord] = useDeleteFieldRecordMutation();
   const { type, id, time, title } = record;
+  const point = record.pin ?? trip;
   return (
     <StackScreenLayout actions={<IconAction icon="pencil-outline" label={`Edit ${type}`} onPress={onEdit} />}>
       <ScrollContent>
-        <RecordHero record={record} photos={photos} />
-        <VerticalStack style={styles.heading}>
-          <AppText variant="label" color={type}>
-            {overline}
-          </AppText>
-          <AppText role="heading" variant="display">
-            {title}
-          </AppText>
-          <AppText color="onSurfaceVariant">
-            {joinDetails([formatZonedDay(time, timeZone, now), formatZonedTime(time, timeZone)])}
-          </AppText>
-        </VerticalStack>
-        {children}
+        <LeadPhoto photos={photos} />
+        <SurfaceCard isFeatured>
+          <HorizontalStack gap={16}>
+            {photos.length === 0 && <IconDisc icon={record.icon} color={type} size={64} isSolid />}
+            <VerticalStack fills>
+              <AppText variant="label" color={type}>
+                {overline}
+              </AppText>
+              <AppText role="heading" variant="display">
+                {title}
+              </AppText>
+              <AppText color="onSurfaceVariant">
+                {joinDetails([formatZonedDay(time, timeZone, now), formatZonedTime(time, timeZone)])}
+              </AppText>
+            </VerticalStack>
+          </HorizontalStack>
+          {children}
+        </SurfaceCard>
+        <NotesCard notes={notes} />
+        {trip && <RecordTripContext record={record} tripId={trip.id} />}
+        {point && <RecordLinksCard point={point} trip={trip} spot={spot} />}
         {photos.length > 1 && <PhotoStrip photos={photos} />}
         <DeleteRecordButton
           noun={type}
@@ -95,5 +108,4 @@ export function RecordDetailLayout({
 
 const styles = StyleSheet.create({
   photo: { width: '100%', borderRadius: radii.card, backgroundColor: palette.surface },
-  heading: { paddingVertical: 4 },
 });

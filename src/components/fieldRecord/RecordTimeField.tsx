@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
-import { resolveRecordTime } from '../../domain/trip/tripTimes';
+import { getGapToTripMs, resolveRecordTime } from '../../domain/trip/tripTimes';
 import type { Trip } from '../../types/entities';
 import { LabelledSection } from '../common/LabelledSection';
+import { NoticeBanner } from '../common/NoticeBanner';
 import { DateTimeField } from '../form/DateTimeField';
 
 const FIELD_LABELS = { seenAt: 'Sighting', harvestedAt: 'Harvest', foundAt: 'Found' };
@@ -26,6 +27,9 @@ export function RecordTimeField({ name, timeZone, trip }: Props): ReactElement {
         }
         onChange={field.onChange}
       />
+      {trip && getGapToTripMs(trip, field.value) > 0 && (
+        <NoticeBanner message="That's outside this trip's hours." />
+      )}
     </LabelledSection>
   );
 }

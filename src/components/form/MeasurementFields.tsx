@@ -3,7 +3,11 @@ import { useController } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { replaceFraction, toggleMinusSign } from '../../domain/units/parseTypedNumber';
 import { DISPLAY_UNITS, isMeasuredInInches } from '../../domain/units/unitDefinitions';
-import { MEASUREMENT_RULES, type MeasurementName } from '../../domain/validation/measurementRules';
+import {
+  getMeasurementLabel,
+  MEASUREMENT_RULES,
+  type MeasurementName,
+} from '../../domain/validation/measurementRules';
 import { formatMeasurementInput } from '../../domain/validation/measurementSchema';
 import { useUnitSystem } from '../../hooks/storeHooks';
 import { FIXED_LAYOUT_FONT_SCALE, MIN_TARGET_SIZE, palette } from '../../theme';
@@ -40,7 +44,8 @@ function MeasurementField({ name, path }: { name: MeasurementName; path: string 
   const { field, fieldState } = useController({ name: path });
   const units = useUnitSystem();
   const [isChoosingEighths, setIsChoosingEighths] = useState(false);
-  const { label, quantity, minimum } = MEASUREMENT_RULES[name];
+  const label = getMeasurementLabel(MEASUREMENT_RULES[name], units);
+  const { quantity, minimum } = MEASUREMENT_RULES[name];
   const { symbol } = DISPLAY_UNITS[quantity][units];
   const text = formatMeasurementInput(field.value, quantity, units);
   const setText = (nextText: string): void => field.onChange({ text: nextText, units });

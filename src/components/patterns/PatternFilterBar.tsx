@@ -60,7 +60,7 @@ export function PatternFilterBar({ filter, onChange }: Props): ReactElement {
   const speciesLabel = formatSpeciesFilter(filter.species);
   const seasonLabel = formatSeasonFilter(filter.seasonStartYear);
   return (
-    <HorizontalStack style={styles.bar}>
+    <HorizontalStack wraps style={styles.bar}>
       <ChoiceChip
         hasMenu
         label={speciesLabel}

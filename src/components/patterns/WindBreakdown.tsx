@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import type { Finding } from '../../domain/patterns/findings';
 import { formatSuccessPct } from '../../domain/patterns/successRates';
 import { capitalizeFirst } from '../../domain/text';
+import { FIXED_LAYOUT_FONT_SCALE } from '../../theme';
 import type { RateChartProps } from '../charts/groupAppearance';
 import { RateBar } from '../charts/RateBar';
 import { WindRoseChart } from '../charts/WindRoseChart';
@@ -30,8 +31,10 @@ export function WindBreakdown({ groups, bestGroup, finding, onSelectGroup }: Pro
               {formatSuccessPct(bestGroup)}
             </AppText>
           )}
-          <AppText variant="bodyStrong">{finding.headline}</AppText>
-          <AppText variant="caption" color="caption">
+          <AppText variant="bodyStrong" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
+            {finding.headline}
+          </AppText>
+          <AppText variant="caption" color="caption" maxFontSizeMultiplier={FIXED_LAYOUT_FONT_SCALE}>
             {capitalizeFirst(finding.evidence)}
           </AppText>
         </VerticalStack>

@@ -69,6 +69,6 @@ const styles = StyleSheet.create({
   row: { minHeight: 30, justifyContent: 'flex-end', paddingLeft: 8, borderRadius: radii.badge },
   highlightedRow: { backgroundColor: palette.surface },
   label: { flex: 1 },
-  freeColumn: { width: 32 },
-  proColumn: { width: 84, alignItems: 'center' },
+  freeColumn: { width: 38 },
+  proColumn: { width: 88, alignItems: 'center' },
 });

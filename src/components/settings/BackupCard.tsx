@@ -25,7 +25,7 @@ interface BackupStatus {
   detail: string;
 }
 
-const FIGURE_TABLES = ['trip', 'sighting', 'harvest', 'photo'] as const;
+const FIGURE_TABLES = ['trip', 'spot', 'sighting', 'photo'] as const;
 
 const EMPTY_JOURNAL_STATUS: BackupStatus = {
   icon: 'shield-outline',

@@ -48,11 +48,7 @@ export function PreferencesSection(): ReactElement {
         </HorizontalStack>
         <SwitchRow
           title="Count harvests only"
-          subtitle={
-            isHarvestOnly
-              ? "In Patterns, only a trip with a harvest is a success. Sightings don't count."
-              : 'In Patterns, a harvest or a sighting of your target species is a success.'
-          }
+          subtitle="When off, seeing your target species also counts as a success in Patterns."
           isOn={isHarvestOnly}
           onChange={isOn => saveChanges({ successRule: isOn ? 'harvestOnly' : 'harvestOrSighting' })}
         />

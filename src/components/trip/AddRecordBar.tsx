@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { usePhotoImport } from '../../hooks/usePhotoImport';
 import { useAttachTripPhotosMutation } from '../../store/tripEndpoints';
@@ -9,9 +9,12 @@ import type { ButtonAction } from '../common/ActionButton';
 import { AppIcon } from '../common/AppIcon';
 import { AppText } from '../common/AppText';
 import { FooterBar } from '../common/FooterBar';
+import { NoticeBanner } from '../common/NoticeBanner';
 import { PressTarget } from '../common/PressTarget';
 import { HorizontalStack } from '../common/Stacks';
 import { PhotoImportSheet } from '../photo/PhotoImportSheet';
+
+const CONFIRMATION_TIMEOUT_MS = 3000;
 
 function AddButton({
   label,
@@ -41,7 +44,12 @@ function AddButton({
 
 export function AddRecordBar({ trip, photos }: Pick<TripRecords, 'trip' | 'photos'>): ReactElement {
   const navigation = useNavigation();
-  const [attachTripPhotos] = useAttachTripPhotosMutation();
+  const [attachTripPhotos, { isSuccess, reset }] = useAttachTripPhotosMutation();
+  useEffect(() => {
+    if (!isSuccess) return;
+    const timeoutId = setTimeout(reset, CONFIRMATION_TIMEOUT_MS);
+    return () => clearTimeout(timeoutId);
+  }, [isSuccess, reset]);
   const tripId = trip.id;
   const tripPhotoCount = photos.filter(photo => photo.ownerId === tripId).length;
   const photoImport = usePhotoImport(tripPhotoCount, importedPhotos =>
@@ -49,6 +57,7 @@ export function AddRecordBar({ trip, photos }: Pick<TripRecords, 'trip' | 'photo
   );
   return (
     <FooterBar>
+      {isSuccess && <NoticeBanner tone="success" message="Added to this trip's photos." />}
       <HorizontalStack>
         <AddButton
           label="Sighting"

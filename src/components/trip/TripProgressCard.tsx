@@ -1,36 +1,48 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { useServiceContext } from '../../context/ServicesContext';
+import { HOUR_MS } from '../../domain/time/durations';
 import { formatDurationMs } from '../../domain/time/timeLabels';
-import { getElapsedMs } from '../../domain/time/zonedTime';
-import { useEndTripMutation } from '../../store/tripEndpoints';
+import { getElapsedMs, truncateToMinute } from '../../domain/time/zonedTime';
 import { palette } from '../../theme';
 import type { IsoInstant, Trip } from '../../types/entities';
 import { ActionButton, type ButtonAction } from '../common/ActionButton';
-import { NoticeBanner } from '../common/NoticeBanner';
+import { AppText } from '../common/AppText';
+import { ModalSheet } from '../common/ModalSheet';
 import { HorizontalStack } from '../common/Stacks';
 import { SurfaceCard } from '../common/SurfaceCard';
 import { TintedBadge } from '../common/TintedBadge';
+import { EndTimePicker } from './EndTimePicker';
 
 interface Props {
   trip: Trip;
   now: IsoInstant;
+  onEnd(endAt: IsoInstant): void;
   extraAction?: ButtonAction;
   children?: ReactNode;
 }
 
-export function TripProgressCard({ trip, now, extraAction, children }: Props): ReactElement {
-  const [endTrip, { isError }] = useEndTripMutation();
-  const elapsedBadge = (
-    <TintedBadge
-      icon="timer-outline"
-      color="secondary"
-      label={formatDurationMs(getElapsedMs(trip.startAt, now))}
-    />
-  );
+// Past this duration the hunter may have forgotten to end the trip, so the end time is confirmed.
+const UNCONFIRMED_DURATION_LIMIT_MS = 8 * HOUR_MS;
+
+export function TripProgressCard({ trip, now, onEnd, extraAction, children }: Props): ReactElement {
+  const { clock } = useServiceContext();
+  const [openPrompt, setOpenPrompt] = useState<'question' | 'picker' | null>(null);
+  const elapsedMs = getElapsedMs(trip.startAt, now);
+  const closePrompt = (): void => setOpenPrompt(null);
+
+  function endTripNow(): void {
+    closePrompt();
+    onEnd(truncateToMinute(clock.getNow()));
+  }
+
   return (
-    <SurfaceCard title="In progress" accessory={elapsedBadge} style={styles.card}>
+    <SurfaceCard
+      title="In progress"
+      accessory={<TintedBadge icon="timer-outline" color="secondary" label={formatDurationMs(elapsedMs)} />}
+      style={styles.card}
+    >
       {children}
-      {isError && <NoticeBanner tone="error" message="The end time wasn't saved. Try again." />}
       <HorizontalStack wraps>
         {extraAction && (
           <ActionButton variant="secondary" {...extraAction} style={[styles.button, styles.extraButton]} />
@@ -39,10 +51,25 @@ export function TripProgressCard({ trip, now, extraAction, children }: Props): R
           variant="secondary"
           label="End trip"
           icon="flag-checkered"
-          onPress={() => endTrip(trip.id)}
+          onPress={elapsedMs > UNCONFIRMED_DURATION_LIMIT_MS ? () => setOpenPrompt('question') : endTripNow}
           style={styles.button}
         />
       </HorizontalStack>
+      {openPrompt === 'question' && (
+        <ModalSheet title="When did you finish?" onDismiss={closePrompt}>
+          <AppText color="onSurfaceVariant">{`This trip has been running for ${formatDurationMs(elapsedMs)}.`}</AppText>
+          <ActionButton label="Just now" onPress={endTripNow} />
+          <ActionButton
+            variant="secondary"
+            label="Pick a time"
+            icon="clock-outline"
+            onPress={() => setOpenPrompt('picker')}
+          />
+        </ModalSheet>
+      )}
+      {openPrompt === 'picker' && (
+        <EndTimePicker trip={trip} now={now} onConfirm={onEnd} onDismiss={closePrompt} />
+      )}
     </SurfaceCard>
   );
 }

@@ -3,13 +3,19 @@ import { useFormContext, useFormState, useWatch } from 'react-hook-form';
 import { MINUTE_MS } from '../../domain/time/durations';
 import { getElapsedMs } from '../../domain/time/zonedTime';
 import { computeTimePreset, TIME_PRESET_NAMES } from '../../domain/trip/timePresets';
-import { getDefaultEndTime, moveTripStart, resolveEndTime } from '../../domain/trip/tripTimes';
+import {
+  getDefaultEndTime,
+  moveTripStart,
+  resolveEndTime,
+  resolveStartTime,
+} from '../../domain/trip/tripTimes';
 import type { TripFormValues } from '../../domain/validation/tripFormSchema';
 import { useCurrentInstant } from '../../hooks/useCurrentInstant';
 import { useFormChanges } from '../../hooks/useFormChanges';
 import { AppText } from '../common/AppText';
 import { ChoiceChip } from '../common/ChoiceChip';
 import { LabelledSection } from '../common/LabelledSection';
+import { NoticeBanner } from '../common/NoticeBanner';
 import { HorizontalStack } from '../common/Stacks';
 import { DateTimeField } from '../form/DateTimeField';
 import { FieldError } from '../form/FieldError';
@@ -73,6 +79,7 @@ export function WhenSection(): ReactElement {
             label="Start"
             value={startAt}
             timeZone={timeZone}
+            resolveClockTime={clockTime => resolveStartTime(span, clockTime, now)}
             onChange={nextStartAt =>
               applyChanges({ ...moveTripStart(span, nextStartAt), timeMode: 'wallClock' })
             }
@@ -95,6 +102,7 @@ export function WhenSection(): ReactElement {
       )}
       <FieldError message={errors.endAt?.message} />
       <TripTimeCaption span={span} location={location} now={now} />
+      {startAt > now && <NoticeBanner message="This trip starts in the future." />}
     </LabelledSection>
   );
 }

@@ -50,3 +50,21 @@ export function getElapsedMs(start: IsoInstant, end: IsoInstant): number {
 export function truncateToMinute(date: Date): IsoInstant {
   return new Date(Math.floor(date.getTime() / MINUTE_MS) * MINUTE_MS).toISOString();
 }
+
+export function getDayDifference(fromDate: LocalDate, toDate: LocalDate): number {
+  return getElapsedMs(fromDate, toDate) / DAY_LENGTH_MS;
+}
+
+/** Returns the instant that has the clock time of `instant` in `sourceZone`, `dayCount` days later in `targetZone`. */
+export function moveWallClock(
+  instant: IsoInstant,
+  sourceZone: string,
+  targetZone: string,
+  dayCount = 0,
+): IsoInstant {
+  return toInstant(
+    offsetDate(toZonedDate(instant, sourceZone), dayCount),
+    toZonedClockTime(instant, sourceZone),
+    targetZone,
+  );
+}

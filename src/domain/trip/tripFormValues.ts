@@ -2,17 +2,22 @@ import type { IsoInstant, Trip } from '../../types/entities';
 import type { TripEditorData, TripRecords } from '../../types/readModels';
 import { HOUR_MS } from '../time/durations';
 import { findTimeZone } from '../time/timeZones';
-import { getElapsedMs, toInstant, toZonedClockTime, toZonedDate } from '../time/zonedTime';
+import { getElapsedMs, moveWallClock } from '../time/zonedTime';
 import type { TripFormValues } from '../validation/tripFormSchema';
 import { toWeatherFields } from '../weather/manualWeather';
 import { computeTimePreset } from './timePresets';
 import {
   copyTripLocation,
   createSpotLocation,
+  isPinCorrection,
   selectDefaultLocation,
   type TripLocation,
 } from './tripLocation';
 import type { TripSpan } from './tripTimes';
+
+function isWithinHour(first: IsoInstant, second: IsoInstant): boolean {
+  return Math.abs(getElapsedMs(first, second)) <= HOUR_MS;
+}
 
 function createStoredTripValues({ trip, weather, photos }: TripRecords, now: IsoInstant): TripFormValues {
   // An outdated reading describes another time or location, so it does not prefill manual weather.
@@ -21,7 +26,8 @@ function createStoredTripValues({ trip, weather, photos }: TripRecords, now: Iso
   return {
     ...fields,
     openedAt: now,
-    timeMode: 'instant',
+    // A trip logged at another time than its start has times that the hunter chose.
+    timeMode: isWithinHour(trip.startAt, createdAt) ? 'instant' : 'wallClock',
     location: copyTripLocation(trip),
     locationName: trip.locationName ?? '',
     savesAsSpot: false,
@@ -89,9 +95,7 @@ export function isStartingNow({
   startAt,
   openedAt,
 }: Pick<TripFormValues, 'timeMode' | 'startAt' | 'openedAt'>): boolean {
-  return (
-    timeMode === 'now' || (timeMode === 'wallClock' && Math.abs(getElapsedMs(startAt, openedAt)) <= HOUR_MS)
-  );
+  return timeMode === 'now' || (timeMode === 'wallClock' && isWithinHour(startAt, openedAt));
 }
 
 function computeSpanAtLocation(
@@ -107,7 +111,7 @@ function computeSpanAtLocation(
   }
   if (timeMode !== 'wallClock' || timeZone === values.timeZone) return { startAt, endAt, timeZone };
   const keepWallClock = (instant: IsoInstant): IsoInstant =>
-    toInstant(toZonedDate(instant, values.timeZone), toZonedClockTime(instant, values.timeZone), timeZone);
+    moveWallClock(instant, values.timeZone, timeZone);
   return { startAt: keepWallClock(startAt), endAt: endAt && keepWallClock(endAt), timeZone };
 }
 
@@ -121,11 +125,15 @@ export function computeLocationChanges(
   const timeZone = location ? findTimeZone(location, deviceTimeZone) : deviceTimeZone;
   const setup = spotLatestTrips.find(({ spotId }) => spotId === location?.spotId);
   const hasTypedName = values.savesAsSpot || values.locationName !== (values.location?.locationName ?? '');
-  const keepsTypedName = hasTypedName && !location?.spotId;
+  const isCorrection = isPinCorrection(values.location, location);
+  const keepsName = isCorrection || (hasTypedName && !location?.spotId);
   return {
-    location,
+    location:
+      location && isCorrection
+        ? { ...location, locationName: values.location?.locationName ?? null }
+        : location,
     ...computeSpanAtLocation(values, location, timeZone, now),
-    ...(!keepsTypedName && { locationName: location?.locationName ?? '', savesAsSpot: false }),
+    ...(!keepsName && { locationName: location?.locationName ?? '', savesAsSpot: false }),
     ...(values.inheritsSetup && { terrain: setup?.terrain ?? null, standType: setup?.standType ?? null }),
   };
 }

@@ -1,6 +1,7 @@
 import type { PositionFix } from '../../types/capabilities/device';
 import type { Coordinates, Spot, Trip } from '../../types/entities';
-import { findNearestWithin } from '../geography';
+import { findNearestWithin, measureDistanceMeters } from '../geography';
+import { toSearchKey } from '../text';
 
 export interface TripLocation extends Coordinates {
   spotId: string | null;
@@ -46,14 +47,23 @@ export function selectDefaultLocation(
   spots: readonly Spot[],
   lastTrip: Trip | undefined,
 ): TripLocation | null {
-  if (!fix || fix.accuracyMeters > MAX_ACCURACY_METERS) {
-    return lastTrip ? { ...copyTripLocation(lastTrip), origin: 'lastTrip' } : null;
+  if (fix && fix.accuracyMeters <= MAX_ACCURACY_METERS) {
+    return { ...createFixLocation(fix, spots), origin: 'position' };
   }
-  const location = createFixLocation(fix, spots);
-  const tripAtFix = lastTrip && findNearestWithin(fix, [lastTrip], SPOT_RADIUS_METERS);
-  return {
-    ...location,
-    locationName: location.locationName ?? tripAtFix?.locationName ?? null,
-    origin: 'position',
-  };
+  return lastTrip ? { ...copyTripLocation(lastTrip), origin: 'lastTrip' } : null;
+}
+
+/** A trip under another name is at another stand, however near. */
+export function isTripAtSpot(trip: Pick<Trip, 'lat' | 'lon' | 'locationName'>, spot: Spot): boolean {
+  const hasSameName = toSearchKey(trip.locationName ?? spot.name) === toSearchKey(spot.name);
+  return hasSameName && measureDistanceMeters(trip, spot) <= SPOT_RADIUS_METERS;
+}
+
+/** Returns true when `next` refines the position of `previous`, and neither is a saved spot. */
+export function isPinCorrection(previous: TripLocation | null, next: TripLocation | null): boolean {
+  return (
+    previous?.spotId === null &&
+    next?.spotId === null &&
+    measureDistanceMeters(previous, next) <= SPOT_RADIUS_METERS
+  );
 }

@@ -5,7 +5,8 @@ import {
   offsetDate,
   offsetInstant,
   toInstant,
-  toZonedClockTime,
+  moveWallClock,
+  getDayDifference,
   toZonedDate,
 } from '../time/zonedTime';
 
@@ -24,7 +25,7 @@ function getEffectiveEnd(trip: TripSpan): IsoInstant {
 }
 
 /** Returns 0 for an instant during the trip. */
-function getGapToTripMs(trip: TripSpan, instant: IsoInstant): number {
+export function getGapToTripMs(trip: TripSpan, instant: IsoInstant): number {
   return Math.max(0, getElapsedMs(instant, trip.startAt), getElapsedMs(getEffectiveEnd(trip), instant));
 }
 
@@ -66,26 +67,37 @@ export function resolveEndTime(
 ): IsoInstant {
   const sameDateEnd = toInstant(toZonedDate(endAt, timeZone), clockTime, timeZone);
   if (getElapsedMs(startAt, endAt) >= DAY_LENGTH_MS) return sameDateEnd;
-  const candidates = [0, 1].map(dayCount =>
-    toInstant(offsetDate(toZonedDate(startAt, timeZone), dayCount), clockTime, timeZone),
-  );
-  return (
-    candidates.find(candidate => getGapToTripMs({ startAt, endAt: null, timeZone }, candidate) === 0) ??
-    sameDateEnd
-  );
+  const nextEndAt = findFirstOccurrence(startAt, clockTime, timeZone);
+  return getElapsedMs(startAt, nextEndAt) <= MAX_OPEN_DURATION_MS ? nextEndAt : sameDateEnd;
 }
 
-/** A start on another date moves the end by as many days, unless the trip lasts days and the end is still valid. */
+/** A start on another date moves the end by as many days, unless the end still fits the trip. */
 export function moveTripStart({ startAt, endAt, timeZone }: TripSpan, nextStartAt: IsoInstant): TripSpan {
-  const dayCount =
-    getElapsedMs(toZonedDate(startAt, timeZone), toZonedDate(nextStartAt, timeZone)) / DAY_LENGTH_MS;
-  const isMultiDay = endAt !== null && getElapsedMs(startAt, endAt) >= DAY_LENGTH_MS;
-  if (endAt === null || dayCount === 0 || (isMultiDay && nextStartAt <= endAt))
-    return { startAt: nextStartAt, endAt, timeZone };
-  const nextEndDate = offsetDate(toZonedDate(endAt, timeZone), dayCount);
-  return {
-    startAt: nextStartAt,
-    endAt: toInstant(nextEndDate, toZonedClockTime(endAt, timeZone), timeZone),
-    timeZone,
-  };
+  const span = { startAt: nextStartAt, endAt, timeZone };
+  const dayCount = getDayDifference(toZonedDate(startAt, timeZone), toZonedDate(nextStartAt, timeZone));
+  if (endAt === null || dayCount === 0) return span;
+  const isMultiDay = getElapsedMs(startAt, endAt) >= DAY_LENGTH_MS;
+  const keepsEnd =
+    nextStartAt <= endAt && (isMultiDay || getElapsedMs(nextStartAt, endAt) <= MAX_OPEN_DURATION_MS);
+  return keepsEnd ? span : { ...span, endAt: moveWallClock(endAt, timeZone, timeZone, dayCount) };
+}
+
+/** Returns the first instant from `startAt` on at which the wall clock shows `clockTime`. */
+export function findFirstOccurrence(startAt: IsoInstant, clockTime: string, timeZone: string): IsoInstant {
+  const startDate = toZonedDate(startAt, timeZone);
+  const sameDateTime = toInstant(startDate, clockTime, timeZone);
+  return sameDateTime >= startAt ? sameDateTime : toInstant(offsetDate(startDate, 1), clockTime, timeZone);
+}
+
+/** Dates a start `clockTime`. On today's date, a time over 12 hours ahead means yesterday, as after a night hunt. */
+export function resolveStartTime(
+  { startAt, timeZone }: TripSpan,
+  clockTime: string,
+  now: IsoInstant,
+): IsoInstant {
+  const date = toZonedDate(startAt, timeZone);
+  const sameDateTime = toInstant(date, clockTime, timeZone);
+  const meansYesterday =
+    date === toZonedDate(now, timeZone) && getElapsedMs(now, sameDateTime) > DAY_LENGTH_MS / 2;
+  return meansYesterday ? toInstant(offsetDate(date, -1), clockTime, timeZone) : sameDateTime;
 }

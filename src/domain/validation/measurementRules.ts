@@ -1,3 +1,4 @@
+import type { UnitSystem } from '../../types/enums';
 import type { MeasurementRule } from './measurementSchema';
 
 /** Limits in stored units, by entity field. The upper limits other than shotDistanceYd only catch typing errors. */
@@ -15,8 +16,21 @@ export const MEASUREMENT_RULES = {
   insideSpreadIn: { label: 'Inside spread', quantity: 'length', minimum: 0, maximum: 200 },
   outsideSpreadIn: { label: 'Outside spread', quantity: 'length', minimum: 0, maximum: 200 },
   beamHeightIn: { label: 'Beam height', quantity: 'length', minimum: 0, maximum: 200 },
-  totalInches: { label: 'Total inches', quantity: 'length', minimum: 0, maximum: 1000 },
+  totalInches: {
+    label: 'Total inches',
+    metricLabel: 'Total length',
+    quantity: 'length',
+    minimum: 0,
+    maximum: 1000,
+  },
   beardLengthIn: { label: 'Beard length', quantity: 'length', minimum: 0, maximum: 100 },
 } as const satisfies Record<string, MeasurementRule>;
 
 export type MeasurementName = keyof typeof MEASUREMENT_RULES;
+
+export function getMeasurementLabel(
+  { label, metricLabel = label }: MeasurementRule,
+  units: UnitSystem,
+): string {
+  return units === 'metric' ? metricLabel : label;
+}

@@ -3,6 +3,7 @@ import type { UnitSystem } from '../../types/enums';
 import { formatMagnitude, formatMeasurement } from '../units/measurementLabels';
 import { parseTypedNumber } from '../units/parseTypedNumber';
 import { DISPLAY_UNITS, isMeasuredInInches, toStoredValue, type Quantity } from '../units/unitDefinitions';
+import { getMeasurementLabel } from './measurementRules';
 
 interface TypedMeasurement {
   text: string;
@@ -14,6 +15,7 @@ export type MeasurementInput = number | null | TypedMeasurement;
 
 export interface MeasurementRule {
   label: string;
+  metricLabel?: string;
   quantity: Quantity;
   /** The limits are in stored units. */
   minimum: number;
@@ -49,7 +51,8 @@ function describeExpectedFormat(quantity: Quantity, units: UnitSystem): string {
 
 function findMeasurementError(input: MeasurementInput, rule: MeasurementRule): string | null {
   if (input === null || typeof input === 'number' || input.text.trim() === '') return null;
-  const { label, quantity, minimum, maximum } = rule;
+  const { quantity, minimum, maximum } = rule;
+  const label = getMeasurementLabel(rule, input.units);
   const value = parseMeasurement(input, quantity);
   if (value === null || (quantity === 'count' && !Number.isInteger(value)))
     return describeExpectedFormat(quantity, input.units);

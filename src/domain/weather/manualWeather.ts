@@ -9,7 +9,7 @@ export function toWeatherTarget({ lat, lon, startAt }: WeatherTarget): WeatherTa
   return { lat, lon, startAt };
 }
 
-export function isSameWeatherTarget(first: WeatherTarget, second: WeatherTarget): boolean {
+export function hasSameStartAndLocation(first: WeatherTarget, second: WeatherTarget): boolean {
   return first.lat === second.lat && first.lon === second.lon && first.startAt === second.startAt;
 }
 
@@ -46,5 +46,5 @@ export function selectPullTarget(
 ): WeatherTarget | null {
   if (!form.location || isWeatherEdited(form) || storedRecords?.weather?.source === 'manual') return null;
   const target = toWeatherTarget({ ...form.location, startAt: form.startAt });
-  return storedRecords && isSameWeatherTarget(storedRecords.trip, target) ? null : target;
+  return storedRecords && hasSameStartAndLocation(storedRecords.trip, target) ? null : target;
 }

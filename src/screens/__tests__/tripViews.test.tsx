@@ -1,7 +1,14 @@
 import { screen } from '@testing-library/react-native';
 import { createPhotoFixture, createTripFixture, TEST_NOW } from '../../../test/fixtures';
 import { renderApp } from '../../../test/renderApp';
-import { fillField, openFirstTrip, pressButton, pressRadio, waitForRows } from '../../../test/screenActions';
+import {
+  fillField,
+  openFirstTrip,
+  pickDateTime,
+  pressButton,
+  pressRadio,
+  waitForRows,
+} from '../../../test/screenActions';
 import { listPhotoFileNames, writePhotoFiles } from '../../../test/storedState';
 
 const renderWithTrip = overrides => renderApp({ records: { trip: [createTripFixture(overrides)] } });
@@ -85,6 +92,24 @@ describe('a trip in progress', () => {
     await pressButton('End trip');
 
     await waitForRows(context, 'trip', [{ endAt: TEST_NOW }]);
+  });
+
+  it('resumes on Undo', async () => {
+    await renderWithTrip(overrides);
+    await pressButton('End trip');
+
+    await pressButton('Undo');
+
+    expect(await screen.findByText('In progress')).toBeVisible();
+  });
+
+  it('asks for its end time after more than 8 hours', async () => {
+    const { context } = await renderWithTrip({ startAt: '2026-11-05T11:00:00.000Z' });
+    await pressButton('End trip');
+
+    await pickDateTime('Pick a time', '09:30');
+
+    await waitForRows(context, 'trip', [{ endAt: '2026-11-05T15:30:00.000Z' }]);
   });
 
   it('takes a sighting at the current time from the list', async () => {

@@ -31,7 +31,7 @@ import { previewRestore, restoreBackup } from '../restoreService';
 import { saveSpot } from '../spotService';
 import { createServiceContext } from '../startupService';
 import { loadTripEditorData } from '../tripQueryService';
-import { deleteTripWithRecords, endTrip, saveTripForm } from '../tripService';
+import { deleteTripWithRecords, setTripEnd, saveTripForm } from '../tripService';
 import { attachWeatherReport } from '../tripWeatherService';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -86,7 +86,7 @@ const NEW_SPOT_VALUES = {
 const CHANGES = {
   'saving a new trip and spot': context => saveTrip(context, {}, NEW_SPOT_VALUES),
   'editing a trip': context => saveTrip(context, { tripId: trip.id }, { timeZone: 'America/Denver' }),
-  'ending a trip': context => endTrip(context, trip.id),
+  'ending a trip': context => setTripEnd(context, trip.id, context.scenario.now),
   'replacing weather': replaceWeather,
   'saving a sighting': context =>
     saveSighting(context, { ...sighting, count: 3, photos: [importPhotoFile(context)] }),

@@ -93,7 +93,7 @@ function isInScope({ trip }, scope) {
   );
 }
 
-function countDirectly(entries, { successRule }) {
+function countExpectedOutcomes(entries, { successRule }) {
   const successes = entries.filter(
     ({ trip, sightings, harvests }) =>
       harvests.length > 0 ||
@@ -144,7 +144,7 @@ async function assertForJournals(checkJournal) {
 
 it('counts the totals', () =>
   assertForJournals(async (context, scope, entries) => {
-    expect(await loadPatternTotals(context, scope)).toMatchObject(countDirectly(entries, scope));
+    expect(await loadPatternTotals(context, scope)).toMatchObject(countExpectedOutcomes(entries, scope));
   }));
 
 describe.each(PATTERN_DIMENSIONS)('grouped by %s', dimension => {
@@ -154,7 +154,10 @@ describe.each(PATTERN_DIMENSIONS)('grouped by %s', dimension => {
   it('counts each group and the unset trips', () =>
     assertForJournals(async (context, scope, entries) => {
       const expectedKeys = [...new Set(entries.flatMap(entry => listGroupKeys(entry, dimension)))];
-      const expectedCounts = expectedKeys.map(key => [key, countDirectly(listMembers(entries, key), scope)]);
+      const expectedCounts = expectedKeys.map(key => [
+        key,
+        countExpectedOutcomes(listMembers(entries, key), scope),
+      ]);
 
       const { groups, unsetTripCount } = await loadBreakdown(context, scope, dimension);
 
@@ -210,7 +213,7 @@ it('lists as many trips for an hour as it counts', () =>
 
 it('plots the trips with a valid pressure and counts the others', () =>
   assertForJournals(async (context, scope, entries) => {
-    const expected = countDirectly(
+    const expected = countExpectedOutcomes(
       entries.filter(entry => getValidWeather(entry)?.pressureHpa),
       scope,
     );

@@ -13,7 +13,7 @@ import { HOUR_MS } from '../../domain/time/durations';
 import { offsetInstant } from '../../domain/time/zonedTime';
 import { deleteFieldRecord, saveSighting } from '../fieldRecordService';
 import { loadBreakdown, loadHourlySightings, loadPatternTotals, loadTripPressures } from '../patternService';
-import { deleteTripWithRecords, endTrip } from '../tripService';
+import { deleteTripWithRecords, setTripEnd } from '../tripService';
 
 const SCOPE = createScopeFixture();
 const trip = createTripFixture();
@@ -94,7 +94,7 @@ describe('counted trips', () => {
 
   it('includes the trip in progress once it ends', async () => {
     const context = await createTestContext({ records: { trip: [tripInProgress] } });
-    await endTrip(context, tripInProgress.id);
+    await setTripEnd(context, tripInProgress.id, context.scenario.now);
     expect(await loadPatternTotals(context, SCOPE)).toEqual({
       tripCount: 1,
       successCount: 0,

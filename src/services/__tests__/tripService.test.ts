@@ -13,6 +13,7 @@ import { listPhotoFileNames, listRows, writePhotoFiles } from '../../../test/sto
 import { deleteSpot } from '../../db/spotRepository';
 import { listTripPage } from '../../db/tripListQueries';
 import { describeTripDeletion } from '../../domain/trip/tripDeletion';
+import { createPointLocation } from '../../domain/trip/tripLocation';
 import { saveSpot } from '../spotService';
 import { findTripDetail } from '../tripQueryService';
 import { deleteTripWithRecords, saveTripForm } from '../tripService';
@@ -72,7 +73,11 @@ describe('saveTripForm', () => {
 
     await saveTripForm(
       context,
-      await createTripFormOutput(context, { tripId: trip.id, timeZone: 'America/Denver' }),
+      await createTripFormOutput(context, {
+        tripId: trip.id,
+        location: createPointLocation({ lat: 39.5, lon: -106.8 }),
+        timeZone: 'America/Denver',
+      }),
     );
 
     expect(await listRows(context, 'sighting')).toMatchObject([{ localHour: 6 }]);

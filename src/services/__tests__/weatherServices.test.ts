@@ -88,7 +88,7 @@ it('keeps an automatic reading, marked out of date, when the start changes', asy
 });
 
 describe('getLatestWeather while offline', () => {
-  async function fetchThenDisconnect() {
+  async function createOfflineContextWithCache() {
     const context = await createTestContext();
     const { report: fetchedReport } = await getLatestWeather(context, trip);
     context.scenario.network = 'offline';
@@ -96,13 +96,13 @@ describe('getLatestWeather while offline', () => {
   }
 
   it('returns the last report for the same location', async () => {
-    const { context, fetchedReport } = await fetchThenDisconnect();
+    const { context, fetchedReport } = await createOfflineContextWithCache();
 
     expect(await getLatestWeather(context, trip)).toEqual({ report: fetchedReport, failureCode: 'offline' });
   });
 
   it('does not return the report of a distant location', async () => {
-    const { context } = await fetchThenDisconnect();
+    const { context } = await createOfflineContextWithCache();
 
     expect((await getLatestWeather(context, { lat: 39, lon: -106 })).report).toBeNull();
   });

@@ -7,6 +7,7 @@ import {
   moveTripStart,
   resolveEndTime,
   resolveRecordTime,
+  resolveStartTime,
 } from '../tripTimes';
 
 const toNovemberInstant = (day, clockTime) => `2026-11-0${day}T${clockTime}:00.000Z`;
@@ -50,7 +51,24 @@ describe('resolveEndTime', () => {
   });
 });
 
+it.each([
+  ['21:00', 5],
+  ['05:30', 6],
+])('resolveStartTime at 02:30 on day 6 dates %s on day %d', (clockTime, expectedDay) => {
+  const now = toNovemberInstant(6, '02:30');
+
+  expect(resolveStartTime({ ...NIGHT_TRIP, startAt: now }, clockTime, now)).toBe(
+    toNovemberInstant(expectedDay, clockTime),
+  );
+});
+
 describe('moveTripStart', () => {
+  it('keeps the end when the start moves back across midnight', () => {
+    expect(
+      moveTripStart({ ...NIGHT_TRIP, startAt: toNovemberInstant(6, '02:30') }, NIGHT_TRIP.startAt),
+    ).toEqual(NIGHT_TRIP);
+  });
+
   it('moves the end with the start date', () => {
     expect(moveTripStart(NIGHT_TRIP, toNovemberInstant(2, '21:00')).endAt).toBe(
       toNovemberInstant(3, '03:00'),

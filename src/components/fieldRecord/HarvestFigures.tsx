@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatMeasurement } from '../../domain/units/measurementLabels';
-import { MEASUREMENT_RULES } from '../../domain/validation/measurementRules';
+import { getMeasurementLabel, MEASUREMENT_RULES } from '../../domain/validation/measurementRules';
 import { useUnitSystem } from '../../hooks/storeHooks';
 import type { Harvest } from '../../types/entities';
 import { CaptionedFigure } from '../common/CaptionedFigure';
-import { SurfaceCard } from '../common/SurfaceCard';
 
 const FIGURE_NAMES = [
   'antlerScore',
@@ -19,11 +18,12 @@ const FIGURE_NAMES = [
   'shotDistanceYd',
 ] as const;
 
-export function HarvestFiguresCard({ harvest }: { harvest: Harvest }): ReactNode {
+export function HarvestFigures({ harvest }: { harvest: Harvest }): ReactNode {
   const units = useUnitSystem();
   const figures = FIGURE_NAMES.flatMap(name => {
     const value = harvest[name];
-    const { label, quantity } = MEASUREMENT_RULES[name];
+    const label = getMeasurementLabel(MEASUREMENT_RULES[name], units);
+    const { quantity } = MEASUREMENT_RULES[name];
     return value === null
       ? []
       : [
@@ -36,14 +36,10 @@ export function HarvestFiguresCard({ harvest }: { harvest: Harvest }): ReactNode
         ];
   });
   if (figures.length === 0) return null;
-  return (
-    <SurfaceCard isFeatured>
-      <View style={styles.grid}>{figures}</View>
-    </SurfaceCard>
-  );
+  return <View style={styles.grid}>{figures}</View>;
 }
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 16 },
-  figure: { flexGrow: 0, width: '33.3%', minWidth: 108 },
+  figure: { flexGrow: 0, minWidth: '33.3%', paddingRight: 8 },
 });
