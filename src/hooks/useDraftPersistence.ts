@@ -1,5 +1,5 @@
 import { useRoute } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import type { FieldValues, UseFormReturn } from 'react-hook-form';
 import { useDebouncedCallback } from 'use-debounce';
 import type { DraftParams } from '../navigation/routeParams';
@@ -28,7 +28,7 @@ export function useDraftPersistence<Input extends FieldValues, Output>(
   const [hasStoredDraft, setHasStoredDraft] = useState(false);
 
   // A failed draft write is not reported: the input is still in the form, and Save reports its own failure.
-  async function flushDraft(): Promise<void> {
+  const flushDraft = useCallback(async () => {
     const { draftValues, ...routeParams } = route.params as DraftParams;
     setHasStoredDraft(true);
     await dispatch(
@@ -37,7 +37,7 @@ export function useDraftPersistence<Input extends FieldValues, Output>(
         { track: false },
       ),
     );
-  }
+  }, [dispatch, getValues, route]);
   const scheduleWrite = useDebouncedCallback(flushDraft, DEBOUNCE_MS, { maxWait: MAX_DEBOUNCE_MS });
 
   async function discardDraft(): Promise<void> {

@@ -1,4 +1,4 @@
-import { useRef, useState } from 'react';
+import { useCallback, useRef, useState } from 'react';
 
 export interface PendingInput {
   isWaiting: boolean;
@@ -8,15 +8,15 @@ export interface PendingInput {
   waitForTasks(): Promise<boolean>;
 }
 
-/** Input that is still on its way into a form, such as a GPS fix or photos being resized. Save waits for it. */
+/** Asynchronous form input, such as a GPS fix or photos being resized. Save waits for it. */
 export function usePendingInput(): PendingInput {
   const tasks = useRef(new Set<Promise<boolean>>());
   const [isWaiting, setIsWaiting] = useState(false);
 
-  function trackTask(task: Promise<boolean>): void {
+  const trackTask = useCallback((task: Promise<boolean>) => {
     tasks.current.add(task);
     task.then(() => tasks.current.delete(task));
-  }
+  }, []);
 
   async function waitForTasks(): Promise<boolean> {
     let isComplete = true;

@@ -1,16 +1,7 @@
 import type { ReactElement } from 'react';
-import { DeferredContent } from '../components/common/DeferredContent';
 import { RecordLoader } from '../components/common/RecordLoader';
-import { ChoiceField } from '../components/form/ChoiceField';
 import { EditorLayout } from '../components/form/EditorLayout';
-import { NotesField } from '../components/form/NotesField';
-import { PhotosField } from '../components/photo/PhotosField';
-import { ConditionsSection } from '../components/tripEditor/ConditionsSection';
-import { SetupSection } from '../components/tripEditor/SetupSection';
-import { SpeciesSection } from '../components/tripEditor/SpeciesSection';
-import { TacticsSection } from '../components/tripEditor/TacticsSection';
-import { WhenSection } from '../components/tripEditor/WhenSection';
-import { WhereSection } from '../components/tripEditor/WhereSection';
+import { TripFields } from '../components/tripEditor/TripFields';
 import { createTripFormValues } from '../domain/trip/tripFormValues';
 import { tripFormSchema } from '../domain/validation/tripFormSchema';
 import { selectPullTarget } from '../domain/weather/manualWeather';
@@ -19,7 +10,6 @@ import { useWeatherPull } from '../hooks/useWeatherPull';
 import type { RootScreenProps } from '../navigation/routeParams';
 import { WITHOUT_RESULT_STATE } from '../store/journalApi';
 import { useLoadTripEditorDataQuery, useSaveTripMutation } from '../store/tripEndpoints';
-import { HUNTING_METHODS } from '../types/enums';
 import type { TripEditorData } from '../types/readModels';
 
 type Props = RootScreenProps<'TripEditor'>;
@@ -42,17 +32,7 @@ function TripForm({ data, navigation, route }: Props & { data: TripEditorData })
 
   return (
     <EditorLayout editor={editor} title={storedRecords ? 'Edit trip' : 'New trip'} saveLabel="Save trip">
-      <WhenSection />
-      <WhereSection data={data} />
-      <SpeciesSection huntedSpecies={data.huntedSpecies} />
-      <ChoiceField name="method" label="Method" options={HUNTING_METHODS} keepsSelection />
-      <SetupSection />
-      <ConditionsSection storedRecords={storedRecords} isInitiallyExpanded={route.params.opensWeather} />
-      <DeferredContent>
-        <TacticsSection latestTrips={data.latestTrips} />
-        <NotesField placeholder="How you got in, what you heard" />
-        <PhotosField />
-      </DeferredContent>
+      <TripFields data={data} opensWeather={route.params.opensWeather} />
     </EditorLayout>
   );
 }

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { FloatingAddButton } from '../components/common/FloatingAddButton';
 import { MessageState } from '../components/common/MessageState';
 import { QueryContent } from '../components/common/QueryContent';
@@ -10,7 +10,7 @@ import { TripListHeader } from '../components/trip/TripListHeader';
 import { useStartTrip } from '../hooks/useStartTrip';
 import { useFindSeasonTotalsQuery, useListTripsInfiniteQuery } from '../store/tripListEndpoints';
 
-function SearchableTripList(): ReactElement {
+const SearchableTripList = memo(function SearchableTripList(): ReactElement {
   const [searchText, setSearchText] = useState('');
   const tripsQuery = useListTripsInfiniteQuery({ searchText });
   return (
@@ -33,7 +33,7 @@ function SearchableTripList(): ReactElement {
       />
     </>
   );
-}
+});
 
 export function TripsScreen(): ReactElement {
   const latestSeasonQuery = useFindSeasonTotalsQuery(null);

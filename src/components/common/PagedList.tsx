@@ -1,5 +1,5 @@
 import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatCalendarDate } from '../../domain/time/timeLabels';
 import { GUTTER } from '../../theme';
@@ -35,7 +35,9 @@ export function PagedList<Item>({
   getDate,
   renderItem,
 }: Props<Item>): ReactElement {
-  const items = useMemo(() => query.data?.pages.flatMap(page => page.items) ?? [], [query.data]);
+  // An update of a list beneath another screen must not delay that screen. The first data renders at once.
+  const data = useDeferredValue(query.data) ?? query.data;
+  const items = useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data]);
 
   function renderRow({ item, index }: { item: Item; index: number }): ReactElement {
     const date = getDate(item);

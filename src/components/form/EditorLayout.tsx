@@ -1,4 +1,4 @@
-import { useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { FormProvider, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView, type KeyboardAwareScrollViewRef } from 'react-native-keyboard-controller';
@@ -59,25 +59,32 @@ export function EditorLayout<Input extends FieldValues, Output>({
   const contentRef = useRef<View>(null);
   const revealedSubmitCount = useRef(0);
   const { submitCount } = editor.form.formState;
-  const { pendingInput, flushDraft } = editor;
+  const { flushDraft } = editor;
+  const { trackTask, isWaiting } = editor.pendingInput;
+  // Both context values are stable, so that a field renders only for the form state that it subscribes to.
+  const [formMethods] = useState({ ...editor.form });
   const isMotionReduced = useReducedMotion();
 
-  function scrollToView(view: View, topMargin = 8): void {
-    if (!contentRef.current) return;
-    view.measureLayout(contentRef.current, (_, y) =>
-      scrollRef.current?.scrollTo({ y: y - topMargin, animated: !isMotionReduced }),
-    );
-  }
+  const controls = useMemo(() => {
+    function scrollToView(view: View, topMargin = 8): void {
+      if (!contentRef.current) return;
+      view.measureLayout(contentRef.current, (_, y) =>
+        scrollRef.current?.scrollTo({ y: y - topMargin, animated: !isMotionReduced }),
+      );
+    }
 
-  function revealError(errorView: View): void {
-    if (revealedSubmitCount.current === submitCount) return;
-    revealedSubmitCount.current = submitCount;
-    scrollToView(errorView, ERROR_TOP_MARGIN);
-  }
+    function revealError(errorView: View): void {
+      if (revealedSubmitCount.current === submitCount) return;
+      revealedSubmitCount.current = submitCount;
+      scrollToView(errorView, ERROR_TOP_MARGIN);
+    }
+
+    return { trackTask, scrollToView, revealError, flushDraft };
+  }, [flushDraft, isMotionReduced, submitCount, trackTask]);
 
   return (
-    <FormProvider {...editor.form}>
-      <EditorContext value={{ trackTask: pendingInput.trackTask, scrollToView, revealError, flushDraft }}>
+    <FormProvider {...formMethods}>
+      <EditorContext value={controls}>
         <StackScreenLayout title={title} dismissal="close">
           <KeyboardAwareScrollView
             ref={scrollRef}
@@ -92,7 +99,7 @@ export function EditorLayout<Input extends FieldValues, Output>({
             {editor.saveFailure && (
               <SaveFailureNotice code={editor.saveFailure.code} onUpgraded={editor.submitForm} />
             )}
-            <ActionButton label={saveLabel} isBusy={pendingInput.isWaiting} onPress={editor.submitForm} />
+            <ActionButton label={saveLabel} isBusy={isWaiting} onPress={editor.submitForm} />
           </StickyFooterBar>
         </StackScreenLayout>
         {editor.isConfirmingDiscard && (

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useDeferredValue, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatLocationName } from '../../domain/geography';
 import { capitalizeFirst, joinDetails } from '../../domain/text';
@@ -21,7 +21,9 @@ const POLLING_INTERVAL_MS = 60_000;
 export function PinnedTrip(): ReactNode {
   const navigation = useNavigation();
   const now = useCurrentInstant();
-  const { data: trip } = useFindTripInProgressQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS });
+  const { data } = useFindTripInProgressQuery(undefined, { pollingInterval: POLLING_INTERVAL_MS });
+  // The card updates beneath the screen that follows a save, and must not delay it.
+  const trip = useDeferredValue(data);
   const tripEnd = useTripEnd();
   const endNotice = <TripEndNotice tripEnd={tripEnd} />;
   if (!trip) return endNotice;

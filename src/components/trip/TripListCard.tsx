@@ -20,7 +20,7 @@ import { TintedBadge } from '../common/TintedBadge';
 
 const MAX_HARVEST_BADGES = 2;
 
-export const TripListCard = memo(function TripListCard({ item }: { item: TripListItem }): ReactElement {
+function TripCardContent({ item }: { item: TripListItem }): ReactElement {
   const navigation = useNavigation();
   const units = useUnitSystem();
   const { trip, harvests, seenCount } = item;
@@ -87,7 +87,13 @@ export const TripListCard = memo(function TripListCard({ item }: { item: TripLis
       <MoonPhaseDisc moonPhase={moonPhase} size={24} />
     </PressTarget>
   );
-});
+}
+
+// A refetch that inserts or removes a trip gives every later item a new identity, so compare by value.
+export const TripListCard = memo(
+  TripCardContent,
+  (previous, next) => JSON.stringify(previous.item) === JSON.stringify(next.item),
+);
 
 const styles = StyleSheet.create({
   card: { ...CARD_ROW_STYLE, paddingLeft: 12 },

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { VerticalStack } from '../common/Stacks';
 import { FreeTripMeter } from '../pro/FreeTripMeter';
@@ -6,7 +6,7 @@ import { BackupReminderCard } from '../settings/BackupReminderCard';
 import { PinnedTrip } from './PinnedTrip';
 import { SeasonSummaryCard } from './SeasonSummaryCard';
 
-export function TripListHeader(): ReactElement {
+export const TripListHeader = memo(function TripListHeader(): ReactElement {
   return (
     <VerticalStack gap={12} style={styles.header}>
       <PinnedTrip />
@@ -15,7 +15,7 @@ export function TripListHeader(): ReactElement {
       <BackupReminderCard />
     </VerticalStack>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: { paddingBottom: 12 },

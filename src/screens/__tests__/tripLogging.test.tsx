@@ -222,3 +222,15 @@ describe('a draft', () => {
     await waitForRows(context, 'draft', []);
   });
 });
+
+it('does not render the other fields while the hunter types notes', async () => {
+  await openNewTrip();
+  await screen.findByLabelText('Notes');
+  // A render replaces the props object of the host element.
+  const propsBeforeTyping = screen.getByText('This morning').props;
+
+  await fillField('Notes', 'F');
+  await fillField('Notes', 'Fr');
+
+  expect(screen.getByText('This morning').props).toBe(propsBeforeTyping);
+});
