@@ -3,6 +3,8 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 config.watchFolders = [path.resolve(__dirname, '..')];
+// Writing a screenshot or a test result must not trigger Fast Refresh.
+config.resolver.blockList.push(/[\\/](build[\\/](screenshots|metro-cache)|test-results)[\\/]/);
 config.resolver.assetExts.push('wasm');
 // As in the release configuration, a module is evaluated on first use.
 config.transformer.getTransformOptions = async () => ({
