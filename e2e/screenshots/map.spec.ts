@@ -17,7 +17,7 @@ import {
 } from '../support/previewTest';
 
 const SAMPLE_JOURNAL = { tripCount: 60, plan: 'annual' };
-const LONGEST_SPOT_NAME = 'Grandpa Walt’s big white oak above the second creek crossing';
+const LONGEST_SPOT_NAME = 'The old farm’s big white oak above the second creek crossing';
 
 async function captureMap(page, name) {
   await waitForMap(page);
