@@ -11,6 +11,7 @@ import { RootStack } from './navigation/RootStack';
 import { sweepOrphanedPhotos } from './services/photoFileService';
 import type { StartupSnapshot } from './services/startupService';
 import { createAppStore } from './store/createAppStore';
+import { journalApi } from './store/journalApi';
 import { refreshEntitlement } from './store/proAccessSlice';
 import { navigationTheme, paperTheme } from './theme/libraryThemes';
 
@@ -37,6 +38,13 @@ function BackgroundTasks(): null {
 /** The app with an open journal. */
 export function JournalSession({ snapshot }: { snapshot: StartupSnapshot }): ReactElement {
   const [store] = useState(() => createAppStore(snapshot));
+  // A restart creates another store. Resetting this one clears its cache timers.
+  useEffect(
+    () => () => {
+      store.dispatch(journalApi.util.resetApiState());
+    },
+    [store],
+  );
   return (
     <ServicesContext value={snapshot.context}>
       <StoreProvider store={store}>
